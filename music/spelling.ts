@@ -1,0 +1,13 @@
+import { Note } from 'tonal';
+
+/** A note in tonal's notation, with or without its octave: `F#4`, `Bb`, `F##5`. */
+export type Spelling = string;
+
+const FLAT_CHROMAS = [Note.chroma('Eb'), Note.chroma('Bb')];
+
+/** With no key, the black notes are the ones violinists meet first: C♯ E♭ F♯ G♯ B♭. */
+export function spellWithoutKey(midi: number): Spelling {
+  return FLAT_CHROMAS.includes(midi % 12)
+    ? Note.fromMidi(midi)
+    : Note.fromMidiSharps(midi);
+}

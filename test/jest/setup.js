@@ -1,0 +1,12 @@
+const reanimated = require('react-native-reanimated');
+reanimated.setUpTests();
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Property tests draw the same cases on every run.
+require('fast-check').configureGlobal({ seed: 440 });
