@@ -11,6 +11,7 @@ export interface Ports {
   billing: Billing;
   foreground: Foreground;
   screenReader: ScreenReader;
+  textSize: TextSize;
   keepAwake(on: boolean): void;
   openSystemSettings(): void;
   hideSplash(): void;
@@ -140,4 +141,10 @@ export interface Foreground {
 export interface ScreenReader {
   isOn(): boolean;
   announce(text: string): void;
+}
+
+export interface TextSize {
+  /** The system's text size, where 1 is the default. */
+  scale(): number;
+  subscribe(listener: () => void): Unsubscribe;
 }
