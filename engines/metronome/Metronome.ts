@@ -1,11 +1,10 @@
 import { isEqual, pick } from 'es-toolkit';
-import { createNanoEvents } from 'nanoevents';
-import type { Unsubscribe } from '../../ports';
 import {
   DEFAULT_METRONOME,
   type MetronomeSettings,
 } from '../../practice/metronome/settings';
 import type { Beat } from '../../practice/metronome/timeline';
+import { Observable } from '../Observable';
 import {
   holdSpeaker,
   type SoundPorts,
@@ -22,9 +21,9 @@ export interface MetronomeState {
 /** Paces only the indicator and the booking. No click's time depends on it. */
 const TICK_MS = 16;
 
-export class Metronome {
-  private readonly events = createNanoEvents<{ change(): void }>();
-  private snapshot: MetronomeState = { running: false, beat: null };
+const STOPPED: MetronomeState = { running: false, beat: null };
+
+export class Metronome extends Observable<MetronomeState> {
   private settings = DEFAULT_METRONOME;
   private hold?: SpeakerHold;
   private track?: ClickTrack;
@@ -33,14 +32,9 @@ export class Metronome {
   constructor(
     private readonly ports: SoundPorts,
     private readonly onFailure: () => void,
-  ) {}
-
-  get state(): MetronomeState {
-    return this.snapshot;
+  ) {
+    super(STOPPED);
   }
-
-  subscribe = (listener: () => void): Unsubscribe =>
-    this.events.on('change', listener);
 
   /** From the first beat, after `leadSeconds` of silence, also when already running. */
   start(settings: MetronomeSettings, { leadSeconds = 0 } = {}): void {
@@ -71,7 +65,7 @@ export class Metronome {
 
   stop(): void {
     this.silence();
-    this.publish({ running: false, beat: null });
+    this.publish(STOPPED);
   }
 
   /** On the audio clock: negative before the first beat, null until the output runs. */
@@ -80,11 +74,11 @@ export class Metronome {
   }
 
   private tick(track: ClickTrack): void {
-    const beat = track.advance(this.settings);
-    this.publish({
-      running: true,
-      beat: beat && pick(beat, ['bar', 'beat', 'bpm', 'silent']),
-    });
+    const sounding = track.advance(this.settings);
+    const beat = sounding && pick(sounding, ['bar', 'beat', 'bpm', 'silent']);
+    if (!isEqual(beat, this.state.beat)) {
+      this.publish({ running: true, beat });
+    }
   }
 
   private silence(): void {
@@ -92,12 +86,5 @@ export class Metronome {
     this.track?.stop();
     this.track = undefined;
     this.hold?.release();
-  }
-
-  private publish(state: MetronomeState): void {
-    if (!isEqual(state, this.snapshot)) {
-      this.snapshot = state;
-      this.events.emit('change');
-    }
   }
 }

@@ -1,7 +1,7 @@
-import { createNanoEvents } from 'nanoevents';
 import { shiftByCents } from '../../music/frequency';
-import type { SpeakerLease, Unsubscribe } from '../../ports';
+import type { SpeakerLease } from '../../ports';
 import type { Sound } from '../../practice/settings';
+import { Observable } from '../Observable';
 import { holdSpeaker, type SoundPorts, type SpeakerHold } from './holdSpeaker';
 import { synthTone } from './synthTone';
 import { Voice, type Phrase } from './Voice';
@@ -23,15 +23,18 @@ interface Contour {
   tag?: string;
 }
 
+interface NotePlayerState {
+  /** The tag of what a microphone may be hearing from us, tail included. */
+  readonly sounding: string | null;
+}
+
 const DEFAULT_SECONDS = 1.5;
 const DEFAULT_TAG = 'note';
 /** For the room to fall quiet, and for the delay of a Bluetooth speaker. */
 const TAIL_MS = 350;
 
 /** Sounds one thing at a time: each replaces the last. */
-export class NotePlayer {
-  private readonly events = createNanoEvents<{ change(): void }>();
-  private tag: string | null = null;
+export class NotePlayer extends Observable<NotePlayerState> {
   private hold?: SpeakerHold;
   private voice?: Voice;
   private timer?: ReturnType<typeof setTimeout>;
@@ -39,15 +42,9 @@ export class NotePlayer {
   constructor(
     private readonly ports: SoundPorts,
     private readonly onFailure: () => void,
-  ) {}
-
-  /** The tag of what a microphone may be hearing from us, tail included. */
-  get sounding(): string | null {
-    return this.tag;
+  ) {
+    super({ sounding: null });
   }
-
-  subscribe = (listener: () => void): Unsubscribe =>
-    this.events.on('change', listener);
 
   async prepare(_sound: Sound): Promise<void> {}
 
@@ -94,7 +91,10 @@ export class NotePlayer {
         }
       },
       onRestarted: () => this.voice && this.follow(this.voice.again()),
-      onTakenAway: () => this.stop(),
+      onTakenAway: () => {
+        this.voice?.drop();
+        this.stop();
+      },
       onFailure: () => {
         this.stop();
         this.onFailure();
@@ -119,10 +119,9 @@ export class NotePlayer {
     this.hold?.release();
   }
 
-  private announce(tag: string | null): void {
-    if (tag !== this.tag) {
-      this.tag = tag;
-      this.events.emit('change');
+  private announce(sounding: string | null): void {
+    if (sounding !== this.state.sounding) {
+      this.publish({ sounding });
     }
   }
 }

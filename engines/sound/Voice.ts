@@ -76,9 +76,15 @@ export class Voice {
     this.sources.forEach(source => source.stop(from + CUT_SECONDS));
   }
 
-  /** Stops, and gives the same phrase from its beginning. */
+  /** For an output that has halted, where a fade would be heard when it next runs. */
+  drop(): void {
+    clearTimeout(this.contourTimer);
+    this.sources.splice(0).forEach(source => source.stop(0));
+  }
+
+  /** The same phrase from its beginning, in place of this one. */
   again(): Voice {
-    this.stop();
+    this.drop();
     return new Voice(this.context, this.phrase);
   }
 
