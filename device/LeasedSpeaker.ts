@@ -1,4 +1,4 @@
-import { limitAsync, noop, withTimeout } from 'es-toolkit';
+import { noop, withTimeout } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import type {
   Foreground,
@@ -9,6 +9,7 @@ import type {
   SpeakerEvent,
   SpeakerLease,
 } from '../ports';
+import { createQueue } from './createQueue';
 
 /** Waking takes long enough to hear, so the output stays up between taps. */
 export const REST_AFTER_MS = 10_000;
@@ -36,10 +37,7 @@ export class LeasedSpeaker<Context extends OutputContext> implements Speaker {
     event(event: SpeakerEvent): void;
   }>();
   private readonly leases = new Set<SpeakerLease>();
-  private readonly inOrder = limitAsync(
-    <Result>(step: () => Promise<Result>) => step(),
-    1,
-  );
+  private readonly inOrder = createQueue();
   private context: Context | null = null;
   private restTimer?: ReturnType<typeof setTimeout>;
 
