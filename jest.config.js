@@ -20,5 +20,6 @@ module.exports = {
   setupFilesAfterEnv: ['./test/jest/setup.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 120_000,
+  transform: { '\\.wav$': './test/jest/soundAsset.js' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')}))`],
 };
