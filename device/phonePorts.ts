@@ -13,6 +13,7 @@ import { foreground } from './foreground';
 import { PhoneMicrophone } from './PhoneMicrophone';
 import { createPhoneSpeaker } from './phoneSpeaker';
 import { createScreenReader } from './screenReader';
+import { textSize } from './textSize';
 
 export function createPhonePorts(): Ports {
   const session = new AudioSession();
@@ -26,6 +27,7 @@ export function createPhonePorts(): Ports {
     billing: findBilling(),
     foreground,
     screenReader: createScreenReader(),
+    textSize,
     keepAwake: on => (on ? activateKeepAwake() : deactivateKeepAwake()),
     openSystemSettings: () => Linking.openSettings(),
     hideSplash: () => BootSplash.hide({ fade: true }),
