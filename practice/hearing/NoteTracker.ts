@@ -1,66 +1,66 @@
-import { mean } from 'es-toolkit';
-import { centsFrom, shiftByCents } from '../../music/frequency';
 import type { PitchFrame } from '../../pitch/frame';
+import { describeNote } from './describeNote';
 import type { HeardNote } from './heardNote';
+import { NoteSplitter } from './NoteSplitter';
+import { separateVibrato } from './separateVibrato';
+import { HELD_SECONDS, isSlide } from './steadiness';
+import type { Stretch } from './stretch';
 
 export type { HeardNote };
 
-/** Turns frames into held notes. */
+/** Anything shorter is a scrape or the way to a note. */
+const QUICKEST_SECONDS = 0.075;
+/** How far back `steadyHz` looks, which bounds its cost. */
+const RECENT_SECONDS = 1;
+
+/** Turns frames into held notes, and counts those too quick to judge. */
 export class NoteTracker {
   quickNotes = 0;
-  private cents: number[] = [];
-  private sum = 0;
-  private clarity = 0;
-  private away = 0;
+  private readonly splitter = new NoteSplitter(stretch => this.keep(stretch));
   private origin: number | null = null;
-  private start = 0;
-  private end = 0;
+  private now = 0;
 
   constructor(private readonly onNote: (note: HeardNote) => void) {}
 
-  push({ time, hz, clarity }: PitchFrame): void {
-    this.origin ??= time;
-    if (this.cents.length > 0 && (time - this.end > 0.1 || this.away > 4)) {
-      this.finish();
-    }
-    if (hz === null) {
-      return;
-    }
-    const cents = centsFrom(1, hz);
-    if (this.cents.length === 0) {
-      this.start = time;
-    } else if (Math.abs(cents - this.sum / this.cents.length) > 75) {
-      this.away += 1;
-      return;
-    }
-    this.away = 0;
-    this.end = time;
-    this.sum += cents;
-    this.clarity += clarity;
-    this.cents.push(cents);
+  push(frame: PitchFrame): void {
+    this.origin ??= frame.time;
+    this.now = frame.time;
+    this.splitter.push(frame);
   }
 
+  /** The centre of the note now sounding, once it has been held. */
   steadyHz(): number | null {
-    return this.cents.length > 0 && this.end - this.start >= 0.3
-      ? shiftByCents(1, this.sum / this.cents.length)
-      : null;
+    const stretch = this.splitter.sounding(this.now - RECENT_SECONDS);
+    return (stretch && this.heldNote(stretch))?.measuredHz ?? null;
   }
 
+  /** Ends the note that still sounds. Pushing may go on afterwards. */
   finish(): void {
-    const measuredHz = this.steadyHz();
-    if (measuredHz !== null) {
-      this.onNote({
-        startMs: 1000 * (this.start - (this.origin ?? 0)),
-        durationMs: 1000 * (this.end - this.start),
-        measuredHz,
-        clarity: this.clarity / this.cents.length,
-        landingHz: shiftByCents(1, mean(this.cents.slice(0, 18))),
-        settleMs: 0,
-        vibrato: null,
-        contour: this.cents.map(cents => cents - centsFrom(1, measuredHz)),
-      });
-    }
-    this.cents = [];
-    this.sum = this.clarity = this.away = 0;
+    this.splitter.finish();
   }
+
+  private keep(stretch: Stretch): void {
+    const note = this.heldNote(stretch);
+    if (note) {
+      this.onNote(note);
+    } else if (isQuickNote(stretch)) {
+      this.quickNotes++;
+    }
+  }
+
+  private heldNote(stretch: Stretch): HeardNote | null {
+    if (stretch.seconds < HELD_SECONDS) {
+      return null;
+    }
+    const shape = separateVibrato(stretch);
+    return isSlide(shape.centreLine)
+      ? null
+      : describeNote(stretch, shape, this.origin ?? 0);
+  }
+}
+
+function isQuickNote({ seconds, cents }: Stretch): boolean {
+  return (
+    seconds >= QUICKEST_SECONDS && seconds < HELD_SECONDS && !isSlide(cents)
+  );
 }

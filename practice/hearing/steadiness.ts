@@ -1,0 +1,65 @@
+import { median, range } from 'es-toolkit';
+
+/** A note is a pitch that is held this long. */
+export const HELD_SECONDS = 0.3;
+
+/** A steady moment stays within a few cents for 70 ms. */
+const STEADY_FRAMES = 7;
+const STEADY_CENTS = 5;
+/** A note has settled once it stays near its centre for 100 ms. */
+const SETTLED_FRAMES = 10;
+const SETTLED_CENTS = 5;
+const SLIDE_CENTS_PER_QUARTER = 12;
+
+export interface Landing {
+  frame: number;
+  cents: number;
+}
+
+/** The first steady moment at a pitch that `counts`. The bow's attack and a slide into the note are not steady. */
+export function findLanding(
+  centreLine: readonly number[],
+  counts: (cents: number) => boolean = () => true,
+): Landing | null {
+  for (let frame = 0; frame + STEADY_FRAMES <= centreLine.length; frame++) {
+    const moment = centreLine.slice(frame, frame + STEADY_FRAMES);
+    if (Math.max(...moment) - Math.min(...moment) <= STEADY_CENTS) {
+      const cents = median(moment);
+      if (counts(cents)) {
+        return { frame, cents };
+      }
+    }
+  }
+  return null;
+}
+
+/** How many frames pass after `from` before the line stays near `centre`, or stays there longest. */
+export function framesToSettle(
+  centreLine: readonly number[],
+  from: number,
+  centre: number,
+): number {
+  let longest = 0;
+  let settled = from;
+  let stay = 0;
+  for (let i = from; i < centreLine.length && longest < SETTLED_FRAMES; i++) {
+    stay = Math.abs(centreLine[i] - centre) <= SETTLED_CENTS ? stay + 1 : 0;
+    if (stay > longest) {
+      longest = stay;
+      settled = i + 1 - stay;
+    }
+  }
+  return settled - from;
+}
+
+/** A slide keeps moving one way, from each quarter of its length to the next. */
+export function isSlide(centreLine: readonly number[]): boolean {
+  const quarter = centreLine.length / 4;
+  const pitches = range(4).map(i =>
+    median(centreLine.slice(i * quarter, (i + 1) * quarter)),
+  );
+  const direction = Math.sign(pitches[3] - pitches[0]);
+  return range(3).every(
+    i => direction * (pitches[i + 1] - pitches[i]) > SLIDE_CENTS_PER_QUARTER,
+  );
+}
