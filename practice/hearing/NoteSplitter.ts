@@ -9,6 +9,10 @@ export const SILENCE_SECONDS = 0.15;
 
 /** Cuts frames into stretches: at a silence, a lasting move of the centre or a new bow stroke. */
 export class NoteSplitter {
+  /** The times of the first and the latest frame. */
+  origin = 0;
+  now = 0;
+  private hasStarted = false;
   private readonly log = new FrameLog();
   private readonly watch = new MoveWatch();
   private watched = 0;
@@ -18,6 +22,11 @@ export class NoteSplitter {
 
   push(frame: PitchFrame): void {
     const { log } = this;
+    if (!this.hasStarted) {
+      this.hasStarted = true;
+      this.origin = frame.time;
+    }
+    this.now = frame.time;
     if (
       log.length > 0 &&
       (frame.time - this.lastHeard > SILENCE_SECONDS || log.isFull)

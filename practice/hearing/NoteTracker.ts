@@ -17,20 +17,16 @@ const RECENT_SECONDS = 1;
 export class NoteTracker {
   quickNotes = 0;
   private readonly splitter = new NoteSplitter(stretch => this.keep(stretch));
-  private origin: number | null = null;
-  private now = 0;
 
   constructor(private readonly onNote: (note: HeardNote) => void) {}
 
   push(frame: PitchFrame): void {
-    this.origin ??= frame.time;
-    this.now = frame.time;
     this.splitter.push(frame);
   }
 
   /** The centre of the note now sounding, once it has been held. */
   steadyHz(): number | null {
-    const stretch = this.splitter.sounding(this.now - RECENT_SECONDS);
+    const stretch = this.splitter.sounding(this.splitter.now - RECENT_SECONDS);
     return (stretch && this.heldNote(stretch))?.measuredHz ?? null;
   }
 
@@ -55,7 +51,7 @@ export class NoteTracker {
     const shape = separateVibrato(stretch);
     return isSlide(shape.centreLine)
       ? null
-      : describeNote(stretch, shape, this.origin ?? 0);
+      : describeNote(stretch, shape, this.splitter.origin);
   }
 }
 

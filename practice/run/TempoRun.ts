@@ -31,8 +31,6 @@ export class TempoRun implements Run {
   private judged = 0;
   private firstBeat = Infinity;
   private lag = FIRST_LAG_SECONDS;
-  private origin: number | null = null;
-  private now = 0;
 
   constructor(private readonly options: RunOptions & { bpm: number }) {
     this.beats = beatOfEachStep(options.steps);
@@ -49,21 +47,19 @@ export class TempoRun implements Run {
     if (this.done) {
       return;
     }
-    this.origin ??= frame.time;
-    this.now = frame.time;
     this.splitter.push(frame);
     while (
       this.position + 1 < this.beats.length &&
-      this.now >= this.timeOf(this.position + 1) + OUTPUT_SECONDS
+      frame.time >= this.timeOf(this.position + 1) + OUTPUT_SECONDS
     ) {
       this.position++;
     }
-    this.judgeBeatsEndedBy(this.now - LEEWAY_SECONDS);
+    this.judgeBeatsEndedBy(frame.time - LEEWAY_SECONDS);
   }
 
   /** A beat that was cut short is kept if its note was heard, and is never called missed. */
   finish(): void {
-    this.judgeBeatsEndedBy(this.now);
+    this.judgeBeatsEndedBy(this.splitter.now);
     const sound = this.done ? null : this.soundOfNextBeat();
     if (sound) {
       this.judge(sound);
@@ -102,7 +98,7 @@ export class TempoRun implements Run {
   private judge(sound: Stretch | null): void {
     const { steps, onNote } = this.options;
     const index = this.judged++;
-    const origin = this.origin ?? 0;
+    const { origin } = this.splitter;
     const beat = this.timeOf(index);
     this.done = this.judged === steps.length;
     if (sound) {

@@ -1,0 +1,78 @@
+import { median, takeRightWhile } from 'es-toolkit';
+import { centsFrom, shiftByCents } from '../../music/frequency';
+import type { ExerciseStep } from '../exercise/step';
+import { describeNote } from '../hearing/describeNote';
+import type { HeardNote } from '../hearing/heardNote';
+import { separateVibrato } from '../hearing/separateVibrato';
+import { findLanding, HELD_SECONDS } from '../hearing/steadiness';
+import {
+  BASE_HZ,
+  frameSecondsOf,
+  joinStretches,
+  type Stretch,
+} from '../hearing/stretch';
+import { verdictOf } from '../verdict';
+import { nearerTargetHz } from './nearerTargetHz';
+
+/** A landing further off than this is another note, not a try at this one. */
+const TRY_CENTS = 75;
+
+/** A player's tries at one expected note, from first arriving at it to holding it in tune. */
+export class Attempt {
+  private readonly tries: Stretch[] = [];
+
+  constructor(
+    private readonly step: ExerciseStep,
+    private readonly previous: ExerciseStep | undefined,
+    private readonly toleranceCents: number,
+  ) {}
+
+  /** Keeps a stretch that has ended, if it was aimed at this note. */
+  consider(stretch: Stretch): void {
+    if (this.landingOf(separateVibrato(stretch).centreLine)) {
+      this.tries.push(stretch);
+    }
+  }
+
+  /** The end of the centre line, if it has stayed in the band for long enough. */
+  holdIn(stretch: Stretch): number[] | null {
+    const hold = takeRightWhile(
+      separateVibrato(stretch).centreLine,
+      cents =>
+        verdictOf(centsOff(this.step, cents), this.toleranceCents) === 'inTune',
+    );
+    return hold.length * frameSecondsOf(stretch) >= HELD_SECONDS ? hold : null;
+  }
+
+  /** The note's pitch is that of the hold, but its landing and time to settle go back to the first try. */
+  describe(lastTry: Stretch, hold: number[], origin: number): HeardNote {
+    const whole = joinStretches([...this.tries, lastTry]);
+    const shape = separateVibrato(whole);
+    const centre = median(hold);
+    const holdFrom = whole.cents.length - hold.length;
+    const landing = this.landingOf(shape.centreLine) ?? {
+      frame: holdFrom,
+      cents: centre,
+    };
+    return describeNote(whole, shape, origin, {
+      centre,
+      landing: landing.cents,
+      settleFrames: Math.max(0, holdFrom - landing.frame),
+    });
+  }
+
+  private landingOf(centreLine: readonly number[]) {
+    const { step, previous = step } = this;
+    return findLanding(
+      centreLine,
+      cents =>
+        Math.abs(centsOff(step, cents)) <=
+        Math.min(TRY_CENTS, Math.abs(centsOff(previous, cents))),
+    );
+  }
+}
+
+function centsOff(step: ExerciseStep, cents: number): number {
+  const hz = shiftByCents(BASE_HZ, cents);
+  return centsFrom(nearerTargetHz(step, hz), hz);
+}
