@@ -1,6 +1,5 @@
 // From the top down. A layer imports only the layers after it.
 const layers = [
-  'dev/',
   'App',
   'screens/',
   'controls/',
@@ -15,7 +14,7 @@ const layers = [
   'pitch/',
   'music/',
 ];
-const tooling = ['test/', 'tools/', 'bench/'];
+const tooling = ['dev/', 'test/', 'tools/', 'bench/'];
 const withoutReact = layers
   .slice(layers.indexOf('engines/'))
   .filter(layer => layer !== 'device/');
@@ -31,7 +30,7 @@ function layerRule(layer, depth) {
       message: 'Imports run only downward: see docs/architecture.md.',
     },
   ];
-  if (layer !== 'dev/' && layer !== 'device/') {
+  if (layer !== 'device/') {
     patterns.push({
       group: [importsOf('device/')],
       message: 'Adapters are handed in by an entry point: use the port.',
