@@ -11,3 +11,12 @@ export function spellWithoutKey(midi: number): Spelling {
     ? Note.fromMidi(midi)
     : Note.fromMidiSharps(midi);
 }
+
+/** How many letters `note` lies above `from`, whatever their accidentals. */
+export function lettersAbove(from: Spelling, note: Spelling): number {
+  const [low, high] = [from, note].map(name => {
+    const { step, oct = 0 } = Note.get(name);
+    return step + 7 * oct;
+  });
+  return high - low;
+}

@@ -1,3 +1,5 @@
+import { hzOfMidi } from './frequency';
+
 /** From low to high. `fifths` counts from the A string. */
 export const OPEN_STRINGS = [
   { name: 'G', note: 'G3', midi: 55, fifths: -2 },
@@ -6,10 +8,18 @@ export const OPEN_STRINGS = [
   { name: 'E', note: 'E5', midi: 76, fifths: 1 },
 ] as const;
 
-export type OpenString = (typeof OPEN_STRINGS)[number];
-export type StringName = OpenString['name'];
+export const A_STRING = OPEN_STRINGS[2];
 
-/** The string tuned from A by pure fifths, as violinists tune by ear. */
-export function pureStringHz(string: OpenString, a4Hz: number): number {
-  return a4Hz * 1.5 ** string.fifths;
+export type OpenString = (typeof OPEN_STRINGS)[number];
+
+/** With pure fifths, as violinists tune by ear: G −3.9, D −2.0 and E +2.0 cents. */
+export function openStringHz(
+  string: OpenString,
+  { a4Hz, pureFifths }: { a4Hz: number; pureFifths: boolean },
+): number {
+  return pureFifths ? a4Hz * 1.5 ** string.fifths : hzOfMidi(string.midi, a4Hz);
+}
+
+export function openStringAt(midi: number): OpenString | undefined {
+  return OPEN_STRINGS.find(string => string.midi === midi);
 }
