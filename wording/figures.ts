@@ -23,3 +23,25 @@ export function centsOff(cents: number): string {
     ? 'in tune'
     : `${counted(Math.abs(whole), 'cent')} ${whole > 0 ? 'sharp' : 'flat'}`;
 }
+
+/** "1st" to "7th": fingers, positions and degrees go no higher. */
+export function ordinal(number: number): string {
+  return `${number}${['st', 'nd', 'rd'][number - 1] ?? 'th'}`;
+}
+
+/** "0.35 s". */
+export function seconds(ms: number): string {
+  return `${(ms / 1000).toFixed(ms < 995 ? 2 : 1)} s`;
+}
+
+/** The parts that are there, between dots. */
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export interface Figure {
+  value: string;
+  caption: string;
+}

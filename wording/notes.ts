@@ -1,4 +1,5 @@
 import { Note } from 'tonal';
+import type { Key } from '../music/key';
 import type { Spelling } from '../music/spelling';
 
 /** `F#4` is F♯4. A double accidental is doubled, since phone fonts may lack its own sign. */
@@ -9,13 +10,22 @@ export function writtenNote(spelling: Spelling): string {
 
 /** `F#4` is "F sharp 4". */
 export function spokenNote(spelling: Spelling): string {
-  const { letter, alt, oct } = Note.get(spelling);
-  return [
-    letter,
-    Math.abs(alt) > 1 && 'double',
-    alt !== 0 && (alt > 0 ? 'sharp' : 'flat'),
-    oct,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  return aloud(writtenNote(spelling));
+}
+
+export function writtenKey({ tonic, mode }: Key): string {
+  return `${writtenNote(tonic)} ${mode}`;
+}
+
+/** A sentence for a screen reader, which would stumble over the signs in it. */
+export function aloud(text: string): string {
+  return text
+    .replace(
+      /([♯♭])(\1?)(\d?)/g,
+      (_, sign, double, octave) =>
+        ` ${double && 'double '}${sign === '♯' ? 'sharp' : 'flat'}${
+          octave && ` ${octave}`
+        }`,
+    )
+    .replaceAll(' · ', ', ');
 }

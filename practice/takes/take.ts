@@ -31,7 +31,7 @@ export interface TakeNote {
 }
 
 /** A take keeps the settings it was judged by, so that later ones never rewrite it. */
-export interface Take {
+export interface TakeHeader {
   id: string;
   createdAt: string;
   source: 'tuner' | 'exercise';
@@ -42,5 +42,8 @@ export interface Take {
   status: 'complete' | 'partial';
   /** How many notes were too quick to judge. */
   quickNotes: number;
+}
+
+export interface Take extends TakeHeader {
   notes: TakeNote[];
 }
