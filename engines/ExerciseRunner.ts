@@ -1,0 +1,145 @@
+import type { PitchFrame } from '../pitch/frame';
+import type { Unsubscribe } from '../ports';
+import { stepsOf } from '../practice/exercise/sequence';
+import type { ExerciseSetup } from '../practice/exercise/setup';
+import type { ExerciseStep } from '../practice/exercise/step';
+import { nearerTargetHz } from '../practice/run/nearerTargetHz';
+import { OwnPaceRun } from '../practice/run/OwnPaceRun';
+import { TempoRun } from '../practice/run/TempoRun';
+import type { Settings } from '../practice/settings';
+import type { Take, TakeNote } from '../practice/takes/take';
+import { Meter } from '../practice/tuner/Meter';
+import { TakeDraft } from '../storage/TakeDraft';
+import type { TakeLibrary } from '../storage/TakeLibrary';
+import { ExerciseClick } from './ExerciseClick';
+import type { Ear, Listener } from './Listener';
+import { LiveDisplay } from './LiveDisplay';
+import type { Metronome } from './metronome/Metronome';
+
+export type RunEnding = 'finished' | 'stopped' | 'interrupted';
+
+export interface RunProgress {
+  /** The index of the expected step. */
+  position: number;
+  /** The beat of the count-in, 0 while the bow is lifted, and null once the notes begin. */
+  countIn: number | null;
+  ending: RunEnding | null;
+}
+
+interface Engines {
+  listener: Listener;
+  takes: TakeLibrary;
+  metronome: Metronome;
+  exerciseMetronome: Metronome;
+}
+
+/** One run of an exercise, with the settings that it began with. */
+export class ExerciseRunner implements Ear {
+  readonly display = new LiveDisplay();
+  readonly steps: readonly ExerciseStep[];
+  private readonly draft: TakeDraft;
+  private readonly run: OwnPaceRun | TempoRun;
+  private readonly meter: Meter;
+  private click: ExerciseClick | undefined;
+  private position = 0;
+  private undo: Unsubscribe[] = [];
+
+  constructor(
+    private readonly engines: Engines,
+    readonly setup: ExerciseSetup,
+    readonly settings: Settings,
+    private readonly report: (change: Partial<RunProgress>) => void,
+  ) {
+    const { toleranceCents } = settings;
+    const steps = (this.steps = stepsOf(setup, settings));
+    const onNote = (note: TakeNote) => this.draft.add(note);
+    this.draft = new TakeDraft(engines.takes, { ...settings, setup });
+    this.run =
+      setup.mode === 'tempo'
+        ? new TempoRun({ steps, bpm: setup.bpm, onNote })
+        : new OwnPaceRun({ steps, toleranceCents, onNote });
+    this.meter = new Meter(settings, (_, hz) => {
+      const step = steps[this.run.position];
+      return { midi: step.midi, hz: nearerTargetHz(step, hz), toleranceCents };
+    });
+  }
+
+  get take(): Take {
+    return this.draft.take;
+  }
+
+  start(): void {
+    this.undo = [this.engines.listener.listen(this)];
+  }
+
+  onFrame(frame: PitchFrame): void {
+    if (this.run instanceof TempoRun) {
+      // Not before the first frame: opening the microphone restarts the output on iOS.
+      this.click ??= this.startClick();
+      const firstBeat = this.click.estimateFirstBeat(frame.time);
+      if (firstBeat !== null) {
+        this.run.place(firstBeat);
+      }
+    }
+    this.run.push(frame);
+    this.meter.push(frame);
+    this.display.show(this.meter, frame.time);
+    this.follow();
+  }
+
+  onBreak(): void {
+    this.end('interrupted');
+  }
+
+  skip(): void {
+    if (this.run instanceof OwnPaceRun && this.undo.length > 0) {
+      this.run.skip();
+      this.follow();
+    }
+  }
+
+  end(ending: RunEnding): void {
+    if (this.undo.length === 0) {
+      return;
+    }
+    this.undo.splice(0).forEach(undo => undo());
+    this.run.finish();
+    this.display.clear();
+    const whole = this.take.notes.length === this.steps.length;
+    this.draft.finish(whole ? 'complete' : 'partial');
+    this.report({ ending: whole ? 'finished' : ending });
+  }
+
+  discard(): void {
+    this.draft.discard();
+  }
+
+  private follow(): void {
+    if (this.run.done) {
+      this.end('finished');
+    } else if (this.run.position !== this.position) {
+      this.position = this.run.position;
+      this.report({ position: this.position });
+    }
+  }
+
+  private startClick(): ExerciseClick {
+    const { metronome, exerciseMetronome } = this.engines;
+    const click = new ExerciseClick(exerciseMetronome, this.setup);
+    metronome.stop();
+    click.start();
+    this.undo.push(
+      exerciseMetronome.subscribe(() => {
+        const { running, beat } = exerciseMetronome.state;
+        if (!running) {
+          this.end('interrupted');
+        } else if (beat) {
+          const counting = this.setup.countIn && beat.bar === 0;
+          this.report({ countIn: counting ? beat.beat + 1 : null });
+        }
+      }),
+      () => exerciseMetronome.stop(),
+    );
+    return click;
+  }
+}
