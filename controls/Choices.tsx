@@ -1,0 +1,82 @@
+import { chunk } from 'es-toolkit';
+import styled, { useTheme } from 'styled-components/native';
+import { Stack } from '../theme/layout';
+import { Button } from './Button';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  spoken?: string;
+  locked?: boolean;
+}
+
+/** The choices for a table of labels, in the table's order. */
+export function choicesOf<Value extends string>(
+  labels: Record<Value, string>,
+): Choice<Value>[] {
+  return (Object.keys(labels) as Value[]).map(value => ({
+    value,
+    label: labels[value],
+  }));
+}
+
+export function numberChoices<Value extends number>(
+  values: readonly Value[],
+): Choice<Value>[] {
+  return values.map(value => ({ value, label: String(value) }));
+}
+
+export interface ChoicesProps<Value> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  columns?: number;
+}
+
+/** About what a row of enlarged labels holds on the narrowest phone. */
+const LETTERS_IN_A_LARGE_ROW = 20;
+
+/** Rows of equal buttons, of which one is chosen. */
+export function Choices<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+  columns = choices.length,
+}: ChoicesProps<Value>) {
+  const { textScale } = useTheme();
+  const longest = Math.max(...choices.map(choice => choice.label.length));
+  const fitting = Math.max(
+    1,
+    Math.floor(LETTERS_IN_A_LARGE_ROW / (longest + 2)),
+  );
+  const perRow = textScale > 1.2 ? Math.min(columns, fitting) : columns;
+  const gap = perRow > 5 ? 4 : 8;
+  return (
+    <Stack role="radiogroup" aria-label={label} $gap={gap}>
+      {chunk(choices, perRow).map(row => (
+        <Line key={row[0].value} $gap={gap}>
+          {row.map(choice => (
+            <Button
+              key={choice.value}
+              role="radio"
+              aria-checked={choice.value === value}
+              aria-label={choice.spoken}
+              label={choice.label}
+              selected={choice.value === value}
+              locked={choice.locked}
+              share={0}
+              hitSlop={gap / 2}
+              onPress={() => onChange(choice.value)}
+            />
+          ))}
+        </Line>
+      ))}
+    </Stack>
+  );
+}
+
+const Line = styled(Stack)`
+  flex-direction: row;
+`;

@@ -1,0 +1,14 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { Middle } from '../theme/layout';
+import { Caption } from '../theme/type';
+
+export function Loading({ label }: { label: string }) {
+  const { accent } = useTheme();
+  return (
+    <Middle>
+      <ActivityIndicator aria-label={label} color={accent} size="large" />
+      <Caption aria-hidden>{label}</Caption>
+    </Middle>
+  );
+}
