@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { Figures } from '../../controls/Figures';
+import { Remark } from '../../controls/Remark';
+import { findingsOf } from '../../practice/takes/findings';
+import type { Take } from '../../practice/takes/take';
+import { Stack } from '../../theme/layout';
+import { Caption } from '../../theme/type';
+import { findingText } from '../../wording/findings';
+import { takeFigures } from '../../wording/takeFigures';
+import { leftOutText, takeTerms } from '../../wording/takes';
+
+interface Props {
+  take: Take;
+  previous: Take | null;
+}
+
+/** How a take went: its figures, and what a teacher would say. */
+export const TakeVerdict = memo(function Verdict({ take, previous }: Props) {
+  const leftOut = leftOutText(take);
+  return (
+    <Stack>
+      <Caption>{takeTerms(take)}</Caption>
+      <Figures figures={takeFigures(take, previous)} />
+      {leftOut !== '' && <Caption>{leftOut}</Caption>}
+      {findingsOf(take).map((finding, index) => (
+        <Remark
+          key={index}
+          icon={
+            finding.kind === 'clean'
+              ? 'check-circle-outline'
+              : 'lightbulb-outline'
+          }
+          color={finding.kind === 'clean' ? 'inTune' : 'accent'}
+          text={findingText(finding, take)}
+        />
+      ))}
+    </Stack>
+  );
+});

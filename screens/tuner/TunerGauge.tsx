@@ -1,0 +1,27 @@
+import type { Tuner } from '../../engines/Tuner';
+import type { Settings } from '../../practice/settings';
+import { bandCents } from '../../practice/tuner/StringTuning';
+import { useEnginePart } from '../../state/hooks';
+import { Gauge } from '../shared/Gauge';
+import { TunerReadout } from './TunerReadout';
+
+export function TunerGauge({
+  tuner,
+  settings,
+}: {
+  tuner: Tuner;
+  settings: Settings;
+}) {
+  const chosen = useEnginePart(tuner, strings => strings.chosen);
+  return (
+    <Gauge
+      display={tuner.display}
+      toleranceCents={bandCents(chosen, settings)}
+      smoothing={settings.smoothing}
+    >
+      {size => (
+        <TunerReadout display={tuner.display} chosen={chosen} size={size} />
+      )}
+    </Gauge>
+  );
+}
