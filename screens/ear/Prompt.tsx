@@ -1,0 +1,99 @@
+import { useEffect } from 'react';
+import styled from 'styled-components/native';
+import { Icon, type IconName } from '../../controls/Icon';
+import type { DrillState } from '../../engines/EarDrill';
+import type { EarQuestion } from '../../practice/ear/questions';
+import type { EarAnswer } from '../../practice/ear/session';
+import { useEngine, useServices } from '../../state/hooks';
+import { Fill, Surface } from '../../theme/layout';
+import type { ColorName } from '../../theme/palettes';
+import { Caption, Heading, scaled } from '../../theme/type';
+import { feedbackText, referenceName } from '../../wording/ear';
+import { aloud } from '../../wording/notes';
+
+interface Props {
+  phase: DrillState['phase'];
+  question: EarQuestion;
+  answer: EarAnswer | null;
+}
+
+interface Words {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  text: string;
+}
+
+function wordsFor({ phase, question, answer }: Props, canHear: boolean): Words {
+  switch (phase) {
+    case 'reference':
+      return {
+        icon: 'volume-high',
+        title: `This is ${referenceName(question)}`,
+        text: 'The note to find comes next.',
+      };
+    case 'question':
+      return {
+        icon: 'volume-high',
+        title: 'Find this note',
+        text: `How far is it from ${referenceName(question)}?`,
+      };
+    case 'answering':
+      return canHear
+        ? {
+            icon: 'microphone-outline',
+            title: 'Your turn',
+            text: 'Tap its spot, or play it.',
+          }
+        : {
+            icon: 'microphone-off',
+            title: 'Your turn',
+            text: 'Tap its spot. The microphone is off.',
+          };
+    default: {
+      const correct = answer?.midi === question.target.midi;
+      return {
+        icon: correct ? 'check-circle-outline' : 'close-circle-outline',
+        color: correct ? 'inTune' : 'sharp',
+        ...feedbackText(question, answer),
+      };
+    }
+  }
+}
+
+export function Prompt(props: Props) {
+  const { listener, ports } = useServices();
+  const { icon, color, title, text } = wordsFor(
+    props,
+    useEngine(listener.microphone) === 'open',
+  );
+  // Only the feedback is spoken: anything sooner would talk over the notes.
+  const spoken = props.phase === 'feedback' && aloud(`${title}. ${text}`);
+
+  useEffect(() => {
+    if (spoken) {
+      ports.screenReader.announce(spoken);
+    }
+  }, [spoken, ports]);
+
+  return (
+    <Card testID="prompt" accessible>
+      <Icon name={icon} color={color ?? 'accent'} size={32} />
+      <Fill>
+        <Heading $color={color} $mostScale={1.2}>
+          {title}
+        </Heading>
+        <Caption $mostScale={1.2}>{text}</Caption>
+      </Fill>
+    </Card>
+  );
+}
+
+/** As tall for one line as for two, so that the fingerboard never moves under a finger. */
+const Card = styled(Surface)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: ${({ theme }) => scaled(theme, theme.isCompact ? 70 : 84, 1.2)}px;
+  padding: 2px 12px;
+`;
