@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Truebow</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <main id="app"></main>
+    <aside id="panel" aria-label="Development panel"></aside>
+    <div id="announcements" aria-live="polite"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
