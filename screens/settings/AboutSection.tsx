@@ -3,7 +3,6 @@ import { Explainer } from '../../controls/Explainer';
 import { version } from '../../package.json';
 import { Body } from '../../theme/type';
 import { FONT_CREDITS } from '../../wording/explanations';
-import { SOUND_CREDITS } from '../../wording/soundCredits';
 import { Section } from './Section';
 
 export function AboutSection() {
@@ -11,10 +10,7 @@ export function AboutSection() {
     <Section title="About">
       <View>
         <Body>Truebow {version}</Body>
-        <Explainer
-          label="Credits"
-          passages={[...SOUND_CREDITS, ...FONT_CREDITS]}
-        />
+        <Explainer label="Credits" passages={FONT_CREDITS} />
       </View>
     </Section>
   );
