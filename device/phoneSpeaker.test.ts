@@ -26,6 +26,12 @@ describe.each(PLATFORMS)('the speaker on %s', platform => {
     expect(audio.outputs.map(output => output.state)).toEqual(['running']);
   });
 
+  test("decodes at the context's rate, since a phone plays every buffer at that", async () => {
+    const { lease } = await startSounding(platform);
+    const { sampleRate } = await lease.decode('file:///bowed.wav');
+    expect(sampleRate).toBe(lease.context.sampleRate);
+  });
+
   test('needs no waking for taps in a row', async () => {
     const { speaker, lease, output } = await startSounding(platform);
     const resume = jest.spyOn(output, 'resume');

@@ -3,6 +3,7 @@ import type { PermissionStatus } from 'react-native-audio-api';
 import { FakeOutput } from './FakeOutput';
 import { FakeRecorder } from './FakeRecorder';
 import { setAppState } from './fakeAppState';
+import { nativeBuffer } from './nativeBuffer';
 
 type Listener = (event: object) => void;
 
@@ -17,7 +18,11 @@ export class FakeAudioSystem {
   hasMicrophone = true;
   inCall = false;
   sessionActive = false;
-  sessionOptions = { category: 'playback', mode: 'default', options: [''] };
+  sessionOptions = {
+    category: 'playback',
+    mode: 'default',
+    options: [] as string[],
+  };
   /** On Android, the audio focus that the app holds. */
   observing: string | null = null;
   readonly recorder = new FakeRecorder(this);
@@ -32,6 +37,13 @@ export class FakeAudioSystem {
       this.outputs.push(output);
       return output;
     },
+    createAudioBuffer: (_channels: number, length: number, rate: number) =>
+      nativeBuffer(new Float32Array(length), rate),
+    createAudioDecoder: () => ({
+      // With no rate asked for, a file keeps its own.
+      decodeWithFilePath: async (_path: string, rate: number) =>
+        nativeBuffer(new Float32Array(1), rate || 44_100),
+    }),
     AudioEventEmitter: {
       addAudioEventListener: (name: string, listener: Listener) => {
         const id = String(this.nextId++);
@@ -44,7 +56,7 @@ export class FakeAudioSystem {
   };
 
   readonly module = {
-    install: () => Object.assign(globalThis, this.globals),
+    install: () => true,
     setAudioSessionOptions: (
       category: string,
       mode: string,

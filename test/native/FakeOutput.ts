@@ -1,10 +1,21 @@
+import { noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import type { FakeAudioSystem } from './FakeAudioSystem';
+import type { NativeBuffer } from './nativeBuffer';
 
-/** A native audio context, as far as its life goes: it has no nodes to sound. */
+const nativeParam = (value: number) => ({
+  value,
+  setValueAtTime: noop,
+  linearRampToValueAtTime: noop,
+  checkCurveExclusion: () => ({ status: 'success' }),
+});
+
+/** A native audio context. It renders nothing, and only notes what is started. */
 export class FakeOutput {
   state: 'suspended' | 'running' | 'closed' = 'suspended';
+  readonly currentTime = 0;
   readonly destination = {};
+  readonly started: NativeBuffer[] = [];
   private starting = false;
   private broken = false;
 
@@ -23,6 +34,22 @@ export class FakeOutput {
   breakStream() {
     this.halt();
     this.broken = true;
+  }
+
+  createGain() {
+    return { gain: nativeParam(1), connect: noop };
+  }
+
+  createBufferSource() {
+    let buffer: NativeBuffer;
+    return {
+      detune: nativeParam(0),
+      playbackRate: nativeParam(1),
+      setBuffer: (given: NativeBuffer) => (buffer = given),
+      start: () => this.started.push(buffer),
+      stop: noop,
+      connect: noop,
+    };
   }
 
   async resume() {

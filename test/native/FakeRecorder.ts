@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { FakeAudioSystem } from './FakeAudioSystem';
+import { nativeBuffer } from './nativeBuffer';
 
 interface Request {
   sampleRate: number;
@@ -98,13 +99,7 @@ export class FakeRecorder {
       const { sampleRate, callbackId } = this.request;
       this.system.listener(callbackId)?.({
         numFrames: samples.length,
-        buffer: {
-          sampleRate,
-          length: samples.length,
-          duration: samples.length / sampleRate,
-          numberOfChannels: 1,
-          getChannelData: () => samples,
-        },
+        buffer: nativeBuffer(samples, sampleRate),
       });
     }
   }

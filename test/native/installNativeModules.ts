@@ -1,17 +1,17 @@
 import { NativeModules } from 'react-native';
 import { FakeAudioSystem } from './FakeAudioSystem';
+import type { FakeSqlite } from './FakeSqlite';
 import { setAppState } from './fakeAppState';
 
 /** Fakes the native modules that `device/` needs. Call it before importing from there. */
-export function installNativeModules() {
+export function installNativeModules(sqlite: FakeSqlite) {
   const audio = new FakeAudioSystem();
   const screen = { keptAwake: false, showsSplash: true };
   const preferences = new Map<string, string>();
+  Object.assign(globalThis, audio.globals, { __OPSQLiteProxy: sqlite });
   Object.assign(NativeModules, {
     AudioAPIModule: audio.module,
-    OPSQLite: {
-      install: () => Object.assign(globalThis, { __OPSQLiteProxy: {} }),
-    },
+    OPSQLite: {},
     ReactNativeKCKeepAwake: {
       activate: () => (screen.keptAwake = true),
       deactivate: () => (screen.keptAwake = false),
@@ -25,5 +25,5 @@ export function installNativeModules() {
     },
   });
   setAppState('active');
-  return { audio, screen, setAppState };
+  return { audio, sqlite, screen, setAppState };
 }

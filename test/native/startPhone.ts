@@ -1,5 +1,6 @@
 import type * as ReactNative from 'react-native';
 import type * as PhonePorts from '../../device/phonePorts';
+import { FakeSqlite } from './FakeSqlite';
 import type * as Fakes from './installNativeModules';
 
 // Each audio context asks for a second JavaScript runtime, which only a phone has.
@@ -18,7 +19,7 @@ export function startPhone(
   reactNative.Platform.OS = platform;
   Object.assign(reactNative.NativeModules, moreNativeModules);
   const fakes: typeof Fakes = require('./installNativeModules');
-  const native = fakes.installNativeModules();
+  const native = fakes.installNativeModules(new FakeSqlite());
   const device: typeof PhonePorts = require('../../device/phonePorts');
   return { ...native, ...device.createPhonePorts(), reactNative };
 }
