@@ -8,6 +8,8 @@ import { StaffColumn, type ColumnParts } from './StaffColumn';
 import type { StaffLayout } from './staffLayout';
 
 const PLAIN: ColumnParts = {};
+/** Enough to fill a phone before the list has been measured. */
+const FIRST_WIDTH = 320;
 
 interface Props {
   label: string;
@@ -64,7 +66,7 @@ export function StaffColumns({
           length: width,
           offset: width * index,
         })}
-        initialNumToRender={Math.ceil(300 / leastWidth)}
+        initialNumToRender={Math.ceil(FIRST_WIDTH / leastWidth)}
         windowSize={3}
         onScroll={({ nativeEvent }) =>
           (scrolled.current = nativeEvent.contentOffset.x)

@@ -1,4 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
+import { PitchDetector } from 'pitchy';
 import { Note } from 'tonal';
 import { App } from '../../App';
 import { shiftByCents } from '../../music/frequency';
@@ -58,14 +65,33 @@ export async function leaveAndReturn() {
 
 const CONTROLS = /^(button|radio|tab|switch|checkbox)$/;
 
-export const control = name => screen.getByRole(CONTROLS, { name });
+/** The last of that name, which is the dialog's when one is open. */
+export function control(name) {
+  return screen
+    .getAllByLabelText(name)
+    .findLast(({ props }) => CONTROLS.test(props.role));
+}
 
 export async function tap(...names) {
   for (const name of names) {
-    await happen(() =>
-      fireEvent.press(screen.getAllByRole(CONTROLS, { name }).at(-1)),
-    );
+    await happen(() => fireEvent.press(control(name)));
   }
+}
+
+export function choose(group, name) {
+  return happen(() =>
+    fireEvent.press(within(screen.getByLabelText(group)).getByLabelText(name)),
+  );
+}
+
+/** The pitch that the speaker is about to sound, by a detector that is not ours. */
+export function hzSounding() {
+  const from = phone.speaker.currentTime + 0.15;
+  const sound = phone.speaker.render(from, from + 0.1);
+  return PitchDetector.forFloat32Array(sound.length).findPitch(
+    sound,
+    SAMPLE_RATE,
+  )[0];
 }
 
 /** `note('F#4', { cents: -15 })`, on a violin tuned to A = 440. */

@@ -35,7 +35,7 @@ describe('the readout', () => {
   test('is a dash in silence', async () => {
     await launch();
     await play(note('A4'), silence(0.5));
-    expect(readout().getByText('—')).toBeVisible();
+    expect(readout().getByText('—')).toBeOnTheScreen();
   });
 
   test('at A4 = 415, which survives a restart, 415 Hz is A4 and 184.4 Hz is G3', async () => {
@@ -54,14 +54,14 @@ describe('the readout', () => {
     await wait(0.8);
     for (let look = 0; look < 20; look++) {
       await wait(0.07);
-      expect(screen.getByText('In tune')).toBeVisible();
+      expect(screen.getByText('In tune')).toBeOnTheScreen();
     }
   });
 
   test('asks for one string at a time', async () => {
     await launch();
     await play(mix(bowed(293.66, 1, { seed: 1 }), bowed(440, 1, { seed: 2 })));
-    expect(screen.getByText('One string at a time')).toBeVisible();
+    expect(screen.getByText('One string at a time')).toBeOnTheScreen();
   });
 });
 
@@ -70,9 +70,9 @@ describe('a string button', () => {
     await launch();
     await tap('A string');
     await wait(2);
-    expect(screen.getByText('Playing A')).toBeVisible();
+    expect(screen.getByText('Playing A')).toBeOnTheScreen();
     await wait(2);
-    expect(screen.getByText('Play the A string')).toBeVisible();
+    expect(screen.getByText('Play the A string')).toBeOnTheScreen();
     expect(screen.queryByLabelText('A string, in tune')).toBeNull();
   });
 
@@ -82,10 +82,10 @@ describe('a string button', () => {
     await wait(3.2);
     await play(note('D4', { cents: -150 }));
     expect(shownNote()).toBe('D4');
-    expect(screen.getByText('150 cents flat')).toBeVisible();
-    expect(screen.getByText(/tune up/)).toBeVisible();
+    expect(screen.getByText('150 cents flat')).toBeOnTheScreen();
+    expect(screen.getByText(/tune up/)).toBeOnTheScreen();
     await play(note('D4', { cents: 70 }));
-    expect(screen.getByText(/tune down/)).toBeVisible();
+    expect(screen.getByText(/tune down/)).toBeOnTheScreen();
     await play(note('D4', { seconds: 1.5 }));
     expect(control('D string, in tune')).not.toBeChecked();
   });
@@ -107,7 +107,7 @@ describe('a string button', () => {
     await launch();
     await happen(() => fireEvent(control('G string'), 'longPress'));
     await wait(6);
-    expect(screen.getByText('Playing G')).toBeVisible();
+    expect(screen.getByText('Playing G')).toBeOnTheScreen();
     await tap('G string');
     await wait(0.6);
     expect(screen.queryByText('Playing G')).toBeNull();
@@ -119,7 +119,7 @@ describe('a string button', () => {
     await play(note('G3', { seconds: 1.5 }));
     expect(screen.queryByLabelText('G string, in tune')).toBeNull();
     await play(note('G3', { cents: -3.9, seconds: 1.5 }));
-    expect(control('G string, in tune')).toBeVisible();
+    expect(control('G string, in tune')).toBeOnTheScreen();
   });
 });
 
@@ -130,7 +130,7 @@ describe('the microphone', () => {
     await tap('Open Settings');
     expect(phone.openSystemSettings).toHaveBeenCalled();
     await leaveAndReturn();
-    expect(screen.getByText(DENIED)).toBeVisible();
+    expect(screen.getByText(DENIED)).toBeOnTheScreen();
     expect(phone.microphone.prompts).toBe(1);
     phone.microphone.permitted = true;
     await leaveAndReturn();
@@ -144,7 +144,7 @@ describe('the microphone', () => {
   ])('when %s, says so and offers Retry', async (problem, message) => {
     phone.microphone.problem = problem;
     await launch();
-    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByText(message)).toBeOnTheScreen();
     expect(control('Record')).toBeDisabled();
     phone.microphone.problem = null;
     await tap('Retry');
