@@ -60,3 +60,16 @@ test('a preference is null until it is set', async () => {
   await preferences.setItem('settings', '{}');
   expect(await preferences.getItem('settings')).toBe('{}');
 });
+
+test("the system's text size is followed until unsubscribed", () => {
+  const { textSize, reactNative } = startPhone('android');
+  const { Dimensions } = reactNative;
+  const setScale = (fontScale: number) =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  const scales: number[] = [];
+  const unsubscribe = textSize.subscribe(() => scales.push(textSize.scale()));
+  setScale(1.5);
+  unsubscribe();
+  setScale(1);
+  expect(scales).toEqual([1.5]);
+});

@@ -128,3 +128,11 @@ test('during a call on iOS there is no lease, and the context is kept for later'
   await expect(settled(speaker.acquire())).rejects.toThrow('audio session');
   expect(audio.outputs.map(output => output.state)).toEqual(['suspended']);
 });
+
+test('a resume that never answers does not hold up the speaker for good', async () => {
+  const { audio, speaker, output } = await startSounding('ios');
+  output.halt();
+  jest.spyOn(output, 'resume').mockReturnValue(new Promise(() => {}));
+  await Promise.all([speaker.acquire(), waitPastRest()]);
+  expect(audio.outputs.map(each => each.state)).toEqual(['closed', 'running']);
+});
