@@ -1,11 +1,14 @@
 import { median, range } from 'es-toolkit';
 import { PitchDetector } from 'pitchy';
 import { centsFrom } from '../music/frequency';
+import { resample } from '../tools/sounds/filters';
 
 // Jest's sandbox makes each look-up of a global slow.
 const { abs, max, sqrt } = Math;
 
 const PITCH_WINDOW = 2048;
+/** With fewer frames to a period, pitchy reads even an exact tone a cent off. */
+const LEAST_PERIOD_FRAMES = 24;
 const LEAST_CLARITY = 0.9;
 /** 20 dB under its loudest, a plucked note has had its say. */
 const FAINTEST_SHARE = 0.1;
@@ -34,6 +37,10 @@ export function centsAlong(
   sampleRate: number,
   hz: number,
 ): number[] {
+  if (sampleRate / hz < LEAST_PERIOD_FRAMES) {
+    const doubled = resample(samples, () => 0.5);
+    return centsAlong(doubled, 2 * sampleRate, hz);
+  }
   const windows = windowsOf(samples, PITCH_WINDOW, PITCH_WINDOW / 4);
   const faintest = FAINTEST_SHARE * max(...windows.map(rmsOf));
   return windows
