@@ -13,13 +13,13 @@ interface Knock {
 const KNOCKS: Record<ClickKind, Knock> = {
   accent: { centreHz: 3000, decaySeconds: 0.006, level: 1 },
   beat: { centreHz: 1700, decaySeconds: 0.005, level: 0.8 },
-  subdivision: { centreHz: 4500, decaySeconds: 0.0025, level: 0.45 },
+  subdivision: { centreHz: 4500, decaySeconds: 0.0025, level: 0.5 },
 };
 
 /** Wide enough that the band has a colour and no pitch. */
 const BANDWIDTH_OVER_CENTRE = 0.5;
 /** Soft clipping: more loudness under the same peak. */
-const DRIVE = 4;
+const DRIVE = 8;
 const LENGTH_IN_DECAYS = 7;
 
 /** Bursts of filtered noise, like sticks on wood, which no tuner takes for a note. */

@@ -1,8 +1,10 @@
+import { noop } from 'es-toolkit';
 import { shiftByCents } from '../../music/frequency';
 import type { SpeakerLease } from '../../ports';
 import type { Sound } from '../../practice/settings';
 import { Observable } from '../Observable';
 import { holdSpeaker, type SoundPorts, type SpeakerHold } from './holdSpeaker';
+import { RecordingBank } from './RecordingBank';
 import { synthTone } from './synthTone';
 import { Voice, type Phrase } from './Voice';
 
@@ -35,6 +37,7 @@ const TAIL_MS = 350;
 
 /** Sounds one thing at a time: each replaces the last. */
 export class NotePlayer extends Observable<NotePlayerState> {
+  private readonly recordings = new RecordingBank();
   private hold?: SpeakerHold;
   private voice?: Voice;
   private timer?: ReturnType<typeof setTimeout>;
@@ -46,14 +49,33 @@ export class NotePlayer extends Observable<NotePlayerState> {
     super({ sounding: null });
   }
 
-  async prepare(_sound: Sound): Promise<void> {}
+  /** Loads a sound ahead of its first tap. It never rejects: `play` tries again, and reports. */
+  async prepare(sound: Sound): Promise<void> {
+    if (sound !== 'synth') {
+      await this.ports.speaker
+        .acquire()
+        .then(lease =>
+          this.recordings.loadAll(lease, sound).finally(() => lease.release()),
+        )
+        .catch(noop);
+    }
+  }
 
-  play({ hz, seconds = DEFAULT_SECONDS, tag = DEFAULT_TAG }: Notes): void {
+  play({
+    hz,
+    sound,
+    seconds = DEFAULT_SECONDS,
+    tag = DEFAULT_TAG,
+  }: Notes): void {
     assertPlayable(hz, seconds);
-    this.begin(tag, lease => ({
-      tones: hz.map(each => synthTone(lease.context, each)),
-      seconds,
-    }));
+    this.begin(tag, async lease => {
+      const tones = hz.map(each =>
+        sound === 'synth'
+          ? synthTone(lease.context, each)
+          : this.recordings.toneAt(lease, sound, each),
+      );
+      return { tones: await Promise.all(tones), seconds };
+    });
   }
 
   playContour({ hz, cents, seconds, tag = DEFAULT_TAG }: Contour): void {
