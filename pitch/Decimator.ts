@@ -1,51 +1,121 @@
-import { biquad, type Biquad } from './biquad';
-import { HIGHEST_HZ, LOWEST_HZ } from './range';
+import { biquad, type Biquad, type Section } from './biquad';
 
+/** The work grows with the square of the rate, and this much holds the top note. */
 const LOWEST_WORKING_RATE = 11_000;
 const BLOCK_SECONDS = 0.01;
+/** The newest block, and enough before it for the longest lag. */
+const BLOCKS_KEPT = 3;
+const INAUDIBLE = 1e-20;
 
-/** Keeps the violin's band, thins it to about 12 kHz and cuts it into blocks. */
-export class Decimator {
+/** A fourth-order elliptic low-pass: 1 dB of ripple, then 40 dB down. */
+const LOW_PASS: readonly Section[] = [
+  { pole: 0.6015, q: 0.8255, zero: 3.5253 },
+  { pole: 0.9993, q: 4.7457, zero: 1.6096 },
+];
+const LOW_PASS_HZ = 4400;
+/** Above this share of the working rate, a curve cannot be interpolated. */
+const WIDEST_BAND = 0.4;
+
+/** Removes hum and rumble. A low note is carried by its upper partials anyway. */
+const HIGH_PASS: Section = { pole: 1, q: Math.SQRT1_2, zero: 0 };
+const HIGH_PASS_HZ = 250;
+
+/** The last moments of sound, in the violin's band. */
+export interface Band {
   readonly rate: number;
-  readonly block: Float64Array;
-  /** Input samples that the block still lacks. */
-  wanted: number;
+  /** The newest block is at the end. */
+  readonly samples: Float64Array;
+  readonly blockSize: number;
+}
+
+/** Filters the input, thins it to about 12 kHz and gathers it in blocks of 10 ms. */
+export class Decimator implements Band {
+  readonly rate: number;
+  readonly samples: Float64Array;
+  readonly blockSize: number;
   private readonly factor: number;
   private readonly filters: readonly Biquad[];
-  private readonly state = new Float64Array(6);
+  private readonly delays = new Float64Array(6);
+  private filled: number;
+  private skipped = 0;
 
   constructor(readonly inputRate: number) {
     this.factor = Math.max(1, Math.floor(inputRate / LOWEST_WORKING_RATE));
     this.rate = inputRate / this.factor;
-    this.block = new Float64Array(Math.round(this.rate * BLOCK_SECONDS));
-    this.wanted = this.block.length * this.factor;
-    const top = Math.min(HIGHEST_HZ, 0.36 * this.rate) / inputRate;
+    this.blockSize = Math.round(this.rate * BLOCK_SECONDS);
+    this.samples = new Float64Array(BLOCKS_KEPT * this.blockSize);
+    this.filled = this.samples.length - this.blockSize;
+    const topHz = Math.min(LOW_PASS_HZ, WIDEST_BAND * this.rate);
     this.filters = [
-      biquad('low', top, 0.54),
-      biquad('low', top, 1.31),
-      biquad('high', (1.3 * LOWEST_HZ) / inputRate, 0.71),
+      ...LOW_PASS.map(section => biquad(section, topHz / inputRate)),
+      biquad(HIGH_PASS, HIGH_PASS_HZ / this.rate),
     ];
   }
 
-  /** Says whether this sample completed the block. */
-  add(sample: number): boolean {
-    const { state, filters, block, factor } = this;
-    let value = sample;
-    for (let i = 0; i < 3; i++) {
-      const { gain, a1, a2 } = filters[i];
-      const inner = value - a1 * state[2 * i] - a2 * state[2 * i + 1];
-      value =
-        gain * (inner + (i < 2 ? 2 : -2) * state[2 * i] + state[2 * i + 1]);
-      state[2 * i + 1] = state[2 * i];
-      state[2 * i] = inner;
+  get hasBlock(): boolean {
+    return this.filled === this.samples.length;
+  }
+
+  /**
+   * Takes input from `start` until it ends or a block is complete, and returns
+   * how much it took. The filters are written out in local variables, which
+   * Hermes reads several times faster than arrays.
+   */
+  take(input: Float32Array, start: number): number {
+    const { samples, factor, filters, delays } = this;
+    if (this.hasBlock) {
+      samples.copyWithin(0, this.blockSize);
+      this.filled -= this.blockSize;
     }
-    if (--this.wanted % factor === 0) {
-      block[block.length - 1 - this.wanted / factor] = value;
+    const { b1: ub1, a1: ua1, a2: ua2 } = filters[0];
+    const { b1: vb1, a1: va1, a2: va2 } = filters[1];
+    const { b1: wb1, a1: wa1, a2: wa2 } = filters[2];
+    const gain = filters[0].gain * filters[1].gain * filters[2].gain;
+    let { 0: u1, 1: u2, 2: v1, 3: v2, 4: w1, 5: w2 } = delays;
+    let { filled, skipped } = this;
+    const wanted = (samples.length - filled) * factor - skipped;
+    const end = Math.min(input.length, start + wanted);
+
+    for (let i = start; i < end; i++) {
+      const u = input[i] - ua1 * u1 - ua2 * u2;
+      const v = u + ub1 * u1 + u2 - va1 * v1 - va2 * v2;
+      if (++skipped === factor) {
+        const w = v + vb1 * v1 + v2 - wa1 * w1 - wa2 * w2;
+        samples[filled++] = gain * (w + wb1 * w1 + w2);
+        w2 = w1;
+        w1 = w;
+        skipped = 0;
+      }
+      u2 = u1;
+      u1 = u;
+      v2 = v1;
+      v1 = v;
     }
-    if (this.wanted > 0) {
-      return false;
+
+    this.keepDelays(0, u1, u2);
+    this.keepDelays(1, v1, v2);
+    this.keepDelays(2, w1, w2);
+    this.filled = filled;
+    this.skipped = skipped;
+    if (this.hasBlock) {
+      this.tidy();
     }
-    this.wanted = block.length * factor;
-    return true;
+    return end - start;
+  }
+
+  private keepDelays(filter: number, last: number, beforeLast: number): void {
+    this.delays[2 * filter] = last;
+    this.delays[2 * filter + 1] = beforeLast;
+  }
+
+  /** A NaN would circle for ever, and silence would decay into slow subnormal numbers. */
+  private tidy(): void {
+    const size = Math.abs(this.delays[2]) + Math.abs(this.delays[4]);
+    if (!Number.isFinite(size)) {
+      this.delays.fill(0);
+      this.samples.fill(0);
+    } else if (size < INAUDIBLE) {
+      this.delays.fill(0);
+    }
   }
 }

@@ -1,11 +1,18 @@
 import { Decimator } from './Decimator';
 import type { PitchFrame } from './frame';
-import { LOWEST_HZ } from './range';
+import { FrameReader } from './FrameReader';
 
-const CLARITY_GATE = 0.85;
-const LEVEL_GATE = 10 ** (-66 / 20);
+/** A telephone headset's. */
+const LOWEST_SAMPLE_RATE = 8000;
 
-/** Turns a stream of samples into about 100 pitch frames a second. */
+/** An unbroken run of samples at one rate. */
+interface Stream {
+  decimator: Decimator;
+  reader: FrameReader;
+  samplesTaken: number;
+}
+
+/** Turns samples, in buffers of any size, into about 100 frames a second. */
 export class PitchDetector {
   private readonly frame: PitchFrame = {
     time: 0,
@@ -14,87 +21,53 @@ export class PitchDetector {
     level: 0,
     twoStrings: false,
   };
-  private decimator: Decimator | null = null;
-  private history = new Float64Array(0);
-  private curve = new Float64Array(0);
-  private earlierSeconds = 0;
-  private count = 0;
+  private stream: Stream | null = null;
+  private streamStart = 0;
 
   constructor(private readonly onFrame: (frame: PitchFrame) => void) {}
 
   /** Seconds of audio pushed so far. */
   get time(): number {
-    return this.earlierSeconds + this.count / (this.decimator?.inputRate ?? 1);
+    const { stream, streamStart } = this;
+    return stream
+      ? streamStart + stream.samplesTaken / stream.decimator.inputRate
+      : streamStart;
   }
 
   push(samples: Float32Array, sampleRate: number): void {
-    if (this.decimator?.inputRate !== sampleRate) {
-      this.reset();
-      this.decimator = new Decimator(sampleRate);
-      this.curve = new Float64Array(
-        Math.ceil(this.decimator.rate / LOWEST_HZ) + 2,
-      );
-      this.history = new Float64Array(
-        2 * this.decimator.block.length + this.curve.length,
-      );
-    }
-    const { decimator } = this;
-    for (let i = 0; i < samples.length; i++) {
-      this.count++;
-      if (decimator.add(samples[i] || 0)) {
-        this.read(decimator);
+    for (let start = 0; start < samples.length; ) {
+      // Looked up each time, since `onFrame` may call `reset`.
+      const stream = this.streamAt(sampleRate);
+      const taken = stream.decimator.take(samples, start);
+      start += taken;
+      stream.samplesTaken += taken;
+      if (stream.decimator.hasBlock) {
+        stream.reader.read(this.frame);
+        this.frame.time = this.time;
+        this.onFrame(this.frame);
       }
     }
   }
 
   /** Forgets the sound, after a gap in the stream. Time runs on. */
   reset(): void {
-    this.earlierSeconds = this.time;
-    this.count = 0;
-    this.decimator = null;
+    this.streamStart = this.time;
+    this.stream = null;
   }
 
-  private read({ block, rate }: Decimator): void {
-    const { history, curve, frame } = this;
-    history
-      .copyWithin(0, block.length)
-      .set(block, history.length - block.length);
-    for (let lag = curve.length - 1; lag >= 0; lag--) {
-      let product = 0;
-      let energy = 0;
-      for (let i = curve.length; i < history.length; i++) {
-        product += history[i] * history[i - lag];
-        energy += history[i] * history[i] + history[i - lag] * history[i - lag];
-      }
-      curve[lag] = energy && (2 * product) / energy;
-      frame.level = Math.sqrt(energy / (4 * block.length));
+  private streamAt(sampleRate: number): Stream {
+    if (this.stream?.decimator.inputRate === sampleRate) {
+      return this.stream;
     }
-    let period = 0;
-    frame.clarity = 0;
-    for (let lag = 2; lag < curve.length - 1; lag++) {
-      const before = curve[lag - 1];
-      const after = curve[lag + 1];
-      if (curve[lag] > Math.max(0.1, before, after)) {
-        const turn = Math.acos((before + after) / (2 * curve[lag]));
-        const phase = Math.atan(
-          (after - before) / (2 * curve[lag] * Math.sin(turn)),
-        );
-        const height = Math.min(1, curve[lag] / Math.cos(phase));
-        const at = lag + phase / turn;
-        const multiple = Math.round(at / period);
-        if (0.92 * height > frame.clarity) {
-          period = at;
-          frame.clarity = height;
-        } else if (Math.abs(at - multiple * period) < 0.7) {
-          period = at / multiple;
-        }
-      }
+    if (!Number.isFinite(sampleRate) || sampleRate < LOWEST_SAMPLE_RATE) {
+      throw new RangeError(
+        `The sample rate must be at least ${LOWEST_SAMPLE_RATE} Hz, not ${sampleRate}.`,
+      );
     }
-    frame.time = this.time;
-    frame.hz =
-      frame.clarity >= CLARITY_GATE && frame.level >= LEVEL_GATE
-        ? rate / period
-        : null;
-    this.onFrame(frame);
+    this.reset();
+    const decimator = new Decimator(sampleRate);
+    const reader = new FrameReader(decimator);
+    this.stream = { decimator, reader, samplesTaken: 0 };
+    return this.stream;
   }
 }

@@ -1,15 +1,36 @@
 import { readFile } from 'node:fs/promises';
-import { WaveFile } from 'wavefile';
+import {
+  AudioSampleSink,
+  BufferSource,
+  Input,
+  WAVE,
+  type AudioSample,
+} from 'mediabunny';
 
-export async function* readWav(path: string) {
-  const wav = new WaveFile(await readFile(path));
-  if (wav.bitDepth !== '16') {
-    wav.toBitDepth('16');
+interface MonoBuffer {
+  samples: Float32Array;
+  sampleRate: number;
+}
+
+/** A WAV file's sound, as a microphone would hand it over. */
+export async function* readWav(path: string): AsyncGenerator<MonoBuffer> {
+  const source = new BufferSource(await readFile(path));
+  const [track] = await new Input({ source, formats: [WAVE] }).getAudioTracks();
+  for await (const chunk of new AudioSampleSink(track).samples()) {
+    yield { samples: mixDown(chunk), sampleRate: chunk.sampleRate };
+    chunk.close();
   }
-  const [channel] = [wav.getSamples()].flat();
-  const samples = new Float32Array(channel.length);
-  for (let i = 0; i < samples.length; i++) {
-    samples[i] = channel[i] / 32768;
+}
+
+function mixDown(chunk: AudioSample): Float32Array {
+  const { numberOfChannels, numberOfFrames } = chunk;
+  const mono = new Float32Array(numberOfFrames);
+  const channel = new Float32Array(numberOfFrames);
+  for (let planeIndex = 0; planeIndex < numberOfChannels; planeIndex++) {
+    chunk.copyTo(channel, { planeIndex, format: 'f32-planar' });
+    for (let i = 0; i < numberOfFrames; i++) {
+      mono[i] += channel[i] / numberOfChannels;
+    }
   }
-  yield { samples, sampleRate: (wav.fmt as { sampleRate: number }).sampleRate };
+  return mono;
 }
