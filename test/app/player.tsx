@@ -34,7 +34,9 @@ export async function wait(seconds = 0) {
 }
 
 export async function happen(event) {
-  await act(async () => event());
+  await act(async () => {
+    event();
+  });
   await wait();
 }
 

@@ -187,3 +187,19 @@ test('a screen reader hears a settled reading once, and again when it changes', 
     'F sharp, 9 cents flat',
   ]);
 });
+
+test('while it listens, nothing renders again but the readout', async () => {
+  function propsOutsideTheReadout() {
+    const inside = screen.getByTestId('readout').findAll(() => true);
+    return screen.root
+      .findAll(node => !inside.includes(node))
+      .map(node => node.props);
+  }
+  await launch();
+  const before = new Set(propsOutsideTheReadout());
+  await play(note('B4', { vibratoCents: 30 }), note('C5', { cents: 20 }));
+  expect(shownNote()).toBe('C5');
+  expect(
+    propsOutsideTheReadout().filter(props => !before.has(props)),
+  ).toHaveLength(0);
+});

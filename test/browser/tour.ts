@@ -32,12 +32,9 @@ export async function tour(page, app, look, query = '') {
   await visit('fingerboard', 'Fingerboard', 'G string, fourth finger, D4');
   await visit('ear training', 'Ear Training', /^Stop the metronome/);
   await visit('ear question', 'Start');
+  await app.text('Your turn').waitFor();
   await visit('ear feedback', 'G string, open, G3');
-  await visit(
-    'ear score',
-    ...Array(9).fill(['Next', 'G string, open, G3']).flat(),
-    'Score',
-  );
+  await visit('ear score', ...Array(9).fill(['Next', 'Skip']).flat(), 'Score');
   await visit('ear scores', 'Done');
   await visit('settings', 'Settings');
   await visit('credits', 'About temperaments', 'Credits');
@@ -51,7 +48,7 @@ export async function tour(page, app, look, query = '') {
     'Done',
     '7th position',
     'Double stop',
-    /^A string, .*E5/,
+    /^A string, .*B5/,
     /^E string, .*G sharp 6/,
   );
   await visit('practice setup', 'Tuner', 'Practice');

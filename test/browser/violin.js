@@ -8,6 +8,7 @@
   const air = new GainNode(room);
   const ear = new AnalyserNode(room, { fftSize: 4096 });
   const speakers = new Map();
+  let bow = new GainNode(room);
 
   navigator.mediaDevices.getUserMedia = async () =>
     air.connect(new MediaStreamAudioDestinationNode(room)).stream;
@@ -30,9 +31,12 @@
   };
 
   window.violin = {
-    /** One after another. A note with no `hz` is a rest. */
+    /** One after another, in place of what was sounding. A note with no `hz` is a rest. */
     play(notes) {
       let time = room.currentTime;
+      bow.disconnect();
+      bow = new GainNode(room);
+      bow.connect(air);
       for (const { hz, seconds, vibratoCents = 0 } of notes) {
         const string = new OscillatorNode(room, {
           type: 'sawtooth',
@@ -44,7 +48,7 @@
           .connect(string.detune);
         string
           .connect(new GainNode(room, { gain: hz ? 0.25 : 0 }))
-          .connect(air);
+          .connect(bow);
         for (const oscillator of [string, hand]) {
           oscillator.start(time);
           oscillator.stop(time + seconds);
