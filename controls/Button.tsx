@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { RADIUS, TOUCH_SIZE } from '../theme/layout';
 import type { ColorName } from '../theme/palettes';
 import { Heading, Label } from '../theme/type';
@@ -32,6 +32,11 @@ export function Button({
   'aria-label': name = label,
   ...touch
 }: ButtonProps) {
+  const { isCompact } = useTheme();
+  const crowded =
+    label === undefined ||
+    touch.role === 'radio' ||
+    (isCompact && share !== undefined);
   const Words = large ? Heading : Label;
   return (
     <Outline
@@ -44,17 +49,28 @@ export function Button({
     >
       {icon && <Icon name={icon} color={tone} size={large ? 24 : 20} />}
       {label !== undefined && (
-        <Words $color={tone} $align="center" $mostScale={1.5}>
+        <Words
+          $color={tone}
+          $align="center"
+          $mostScale={isCompact || large ? 1.2 : 1.5}
+        >
           {label}
         </Words>
       )}
       {children}
-      {locked && (
-        <Corner>
-          <Icon name="lock" color="muted" size={11} />
-        </Corner>
-      )}
+      {locked && <Lock inCorner={crowded} />}
     </Outline>
+  );
+}
+
+/** In a corner where buttons stand too close for it to follow the label. */
+function Lock({ inCorner }: { inCorner: boolean }) {
+  return inCorner ? (
+    <Corner>
+      <Icon name="lock" color="muted" size={12} />
+    </Corner>
+  ) : (
+    <Icon name="lock-outline" color="muted" size={16} />
   );
 }
 
@@ -76,7 +92,7 @@ const Outline = styled(Touchable)<{
     background-color: ${$selected ? theme.accentWash : 'transparent'};
     ${
       $share === undefined
-        ? 'padding: 2px 16px;'
+        ? `padding: 2px ${theme.isCompact ? 10 : 16}px;`
         : `flex: 1 1 ${$share}px; padding: 2px;`
     }
   `}

@@ -7,7 +7,11 @@ export function Loading({ label }: { label: string }) {
   const { accent } = useTheme();
   return (
     <Middle>
-      <ActivityIndicator aria-label={label} color={accent} size="large" />
+      <ActivityIndicator
+        accessibilityLabel={label}
+        color={accent}
+        size="large"
+      />
       <Caption aria-hidden>{label}</Caption>
     </Middle>
   );

@@ -1,22 +1,30 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Middle } from '../theme/layout';
+import type { ColorName } from '../theme/palettes';
 import { Body, Heading } from '../theme/type';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
   icon: IconName;
+  color?: ColorName;
   title: string;
   text?: string;
   /** What to do next. */
   children?: ReactNode;
 }
 
-/** An empty or failed state. */
-export function Message({ icon, title, text, children }: Props) {
+/** Fills the room with one thing to say: an empty, failed or finished state. */
+export function Message({
+  icon,
+  color = 'muted',
+  title,
+  text,
+  children,
+}: Props) {
   return (
     <Padded>
-      <Icon name={icon} color="muted" size={44} />
+      <Icon name={icon} color={color} size={48} />
       <Heading $align="center" aria-live="polite">
         {title}
       </Heading>

@@ -9,7 +9,7 @@ export function NumberSlider({ label, value, limits, onChange }: NumberProps) {
   const theme = useTheme();
   return (
     <Slider
-      aria-label={label}
+      accessibilityLabel={label}
       aria-valuemin={limits.min}
       aria-valuemax={limits.max}
       aria-valuenow={value}

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Panel } from '../theme/layout';
+import { Panel, Stack } from '../theme/layout';
 import type { ColorName } from '../theme/palettes';
 import { Body } from '../theme/type';
 import { Icon, type IconName } from './Icon';
@@ -7,23 +7,29 @@ import { Icon, type IconName } from './Icon';
 interface Props {
   icon: IconName;
   color?: ColorName;
-  text: string;
+  sentences: readonly string[];
 }
 
-/** A sentence that deserves a panel of its own: a finding, or what went wrong. */
-export function Remark({ icon, color = 'accent', text }: Props) {
+/** What deserves a panel of its own: findings, or what went wrong. */
+export function Remark({ icon, color = 'accent', sentences }: Props) {
   return (
-    <Line aria-live="polite">
-      <Icon name={icon} color={color} size={22} />
-      <Body>{text}</Body>
-    </Line>
+    <Panel aria-live="polite">
+      {sentences.map(sentence => (
+        <Line key={sentence}>
+          <Icon name={icon} color={color} size={22} />
+          <Body>{sentence}</Body>
+        </Line>
+      ))}
+    </Panel>
   );
 }
 
 export function Problem({ text }: { text: string }) {
-  return <Remark icon="alert-circle-outline" color="sharp" text={text} />;
+  return (
+    <Remark icon="alert-circle-outline" color="sharp" sentences={[text]} />
+  );
 }
 
-const Line = styled(Panel)`
+const Line = styled(Stack)`
   flex-direction: row;
 `;

@@ -20,6 +20,8 @@ export interface DrillState {
   /** The named note sounds as the reference, and then the note to find. */
   phase: 'reference' | 'question' | 'answering' | 'feedback' | 'done';
   index: number;
+  /** The note to find has sounded, so a tap is an answer. */
+  asked: boolean;
   /** Null where the player asked to be shown. */
   answers: readonly (EarAnswer | null)[];
 }
@@ -41,7 +43,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
     readonly questions: readonly EarQuestion[],
     private readonly settings: Pick<Settings, 'a4Hz' | 'sound'>,
   ) {
-    super({ phase: 'reference', index: 0, answers: [] });
+    super({ phase: 'reference', index: 0, asked: false, answers: [] });
   }
 
   /** Sounds and listens until the returned function is called. It may be resumed again. */
@@ -73,7 +75,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
   }
 
   answer(answer: EarAnswer | null): void {
-    if (!this.isAsking) {
+    if (!this.isAsking || !this.state.asked) {
       return;
     }
     this.publish({
@@ -105,7 +107,12 @@ export class EarDrill extends Observable<DrillState> implements Ear {
     if (answers.length === this.questions.length) {
       this.enter('done');
     } else {
-      this.publish({ phase: 'reference', index: answers.length, answers });
+      this.publish({
+        phase: 'reference',
+        index: answers.length,
+        asked: false,
+        answers,
+      });
       this.replay();
     }
   }
@@ -134,7 +141,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
 
   private afterSound(): void {
     if (this.state.phase === 'reference') {
-      this.enter('question');
+      this.publish({ ...this.state, phase: 'question', asked: true });
       this.sound(this.question.target.midi);
     } else if (this.state.phase === 'question') {
       this.tracker = new NoteTracker(noop);

@@ -8,13 +8,16 @@ import { OwnPaceRun } from '../practice/run/OwnPaceRun';
 import { TempoRun } from '../practice/run/TempoRun';
 import type { Settings } from '../practice/settings';
 import type { Take, TakeNote } from '../practice/takes/take';
-import { Meter } from '../practice/tuner/Meter';
+import { Meter, type Target } from '../practice/tuner/Meter';
 import { TakeDraft } from '../storage/TakeDraft';
 import type { TakeLibrary } from '../storage/TakeLibrary';
 import { ExerciseClick } from './ExerciseClick';
 import type { Ear, Listener } from './Listener';
 import { LiveDisplay } from './LiveDisplay';
 import type { Metronome } from './metronome/Metronome';
+
+/** For this long after its turn, a note that still sounds is not shown as a wrong one. */
+const LINGER_SECONDS = { free: 2, tempo: 0.3 };
 
 export type RunEnding = 'finished' | 'stopped' | 'interrupted';
 
@@ -42,6 +45,8 @@ export class ExerciseRunner implements Ear {
   private readonly meter: Meter;
   private click: ExerciseClick | undefined;
   private position = 0;
+  private time = 0;
+  private movedAt = 0;
   private undo: Unsubscribe[] = [];
 
   constructor(
@@ -58,10 +63,7 @@ export class ExerciseRunner implements Ear {
       setup.mode === 'tempo'
         ? new TempoRun({ steps, bpm: setup.bpm, onNote })
         : new OwnPaceRun({ steps, toleranceCents, onNote });
-    this.meter = new Meter(settings, (_, hz) => {
-      const step = steps[this.run.position];
-      return { midi: step.midi, hz: nearerTargetHz(step, hz), toleranceCents };
-    });
+    this.meter = new Meter(settings, (midi, hz) => this.aim(midi, hz));
   }
 
   get take(): Take {
@@ -81,9 +83,10 @@ export class ExerciseRunner implements Ear {
         this.run.place(firstBeat);
       }
     }
-    this.run.push(frame);
+    this.time = frame.time;
     this.meter.push(frame);
     this.display.show(this.meter, frame.time);
+    this.run.push(frame);
     this.follow();
   }
 
@@ -114,11 +117,24 @@ export class ExerciseRunner implements Ear {
     this.draft.discard();
   }
 
+  private aim(heardMidi: number, hz: number): Target | null {
+    const step = this.steps[this.position];
+    const lingers =
+      heardMidi !== step.midi &&
+      heardMidi === this.steps[this.position - 1]?.midi &&
+      this.time - this.movedAt < LINGER_SECONDS[this.setup.mode];
+    const { toleranceCents } = this.settings;
+    return lingers
+      ? null
+      : { midi: step.midi, hz: nearerTargetHz(step, hz), toleranceCents };
+  }
+
   private follow(): void {
     if (this.run.done) {
       this.end('finished');
     } else if (this.run.position !== this.position) {
       this.position = this.run.position;
+      this.movedAt = this.time;
       this.report({ position: this.position });
     }
   }

@@ -33,23 +33,25 @@ export function gapText(note: TakeNote, take: TakeHeader): string {
   return `played ${played} for ${expected}`;
 }
 
-/** "Landed −27 · settled in 0.20 s · vibrato 18 cents at 5.8 Hz". */
+/** "Landed −27 · settled in 0.20 s", over "Vibrato 18 cents at 5.8 Hz". */
 export function noteStory({
   landingCents,
   settleMs,
   vibratoCents,
   vibratoHz,
 }: TakeNote): string {
-  return dotted(
+  const landing = dotted(
     landingCents !== null && `Landed ${signed(landingCents)}`,
     settleMs ? `settled in ${seconds(settleMs)}` : null,
+  );
+  const vibrato =
     vibratoCents === null || vibratoHz === null
-      ? 'no vibrato'
-      : `vibrato ${counted(
+      ? 'No vibrato'
+      : `Vibrato ${counted(
           Math.round(vibratoCents),
           'cent',
-        )} at ${vibratoHz.toFixed(1)} Hz`,
-  );
+        )} at ${vibratoHz.toFixed(1)} Hz`;
+  return `${landing}\n${vibrato}`;
 }
 
 /** "Last take −20 · now 6 cents closer". */

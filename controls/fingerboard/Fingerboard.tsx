@@ -13,7 +13,7 @@ interface Props {
   onPress(spot: Spot): void;
 }
 
-/** With a key only its degrees are named, and its tonic has the heavy ring. */
+/** With a key only its degrees and the open strings are named, and its tonic has the heavy ring. */
 export function Fingerboard({ spots, fillOf, onPress }: Props) {
   const { width, height, onLayout } = useSize();
   const leastHeight = leastNeckHeight(spots);
@@ -36,7 +36,7 @@ export function Fingerboard({ spots, fillOf, onPress }: Props) {
             spot={spot}
             x={layout.xOfString(spot.string, y)}
             y={y}
-            named={!hasKey || spot.degree !== null}
+            outsideKey={hasKey && spot.degree === null}
             fill={fillOf(spot)}
             onPress={onPress}
           />

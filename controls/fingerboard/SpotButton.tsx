@@ -15,7 +15,7 @@ interface Props {
   spot: Spot;
   x: number;
   y: number;
-  named: boolean;
+  outsideKey: boolean;
   fill: ColorName | null;
   onPress(spot: Spot): void;
 }
@@ -24,7 +24,7 @@ export const SpotButton = memo(function FingerSpot({
   spot,
   x,
   y,
-  named,
+  outsideKey,
   fill,
   onPress,
 }: Props) {
@@ -37,11 +37,11 @@ export const SpotButton = memo(function FingerSpot({
       onPress={() => onPress(spot)}
       style={{ left: x - TARGET_WIDTH / 2, top: y - TOUCH_SIZE / 2 }}
     >
-      {named || fill ? (
+      {!outsideKey || spot.finger === 0 || fill ? (
         <Disc
           $size={37}
           $fill={fill ?? 'ground'}
-          $edge={fill ?? 'accent'}
+          $edge={fill ?? (outsideKey ? 'outline' : 'accent')}
           $thick={spot.degree === 1}
         >
           <Label $color={fill ? 'ground' : 'ink'} $mostScale={1}>

@@ -56,7 +56,7 @@ export function StaffColumns({
         ref={list}
         horizontal
         role={parts.tap ? 'radiogroup' : 'img'}
-        aria-label={label}
+        accessibilityLabel={label}
         accessible={!parts.tap}
         tabIndex={parts.tap ? undefined : 0}
         data={notes}

@@ -29,7 +29,7 @@ export function verdictOfReading({ cents, target }: Reading): Verdict {
   return verdictOf(cents, target.toleranceCents);
 }
 
-/** Reads live pitch against a target, which `aim` chooses for the note that is heard. */
+/** Reads live pitch against a target, which `aim` chooses for the note that is heard. With none it reads nothing. */
 export class Meter {
   /** Swings with the vibrato, while the reading holds its centre. */
   needleCents: number | null = null;
@@ -40,7 +40,7 @@ export class Meter {
 
   constructor(
     private readonly settings: Pick<Settings, 'a4Hz' | 'smoothing'>,
-    private readonly aim: (midi: number, hz: number) => Target,
+    private readonly aim: (midi: number, hz: number) => Target | null,
   ) {
     this.pitch = new LivePitch(MEDIAN_FRAMES[settings.smoothing]);
   }
@@ -55,8 +55,13 @@ export class Meter {
     }
     const midi = this.nameOf(hz);
     const target = this.aim(midi, hz);
-    this.reading = { hz, midi, target, cents: centsFrom(target.hz, hz) };
-    this.needleCents = centsFrom(target.hz, needleHz ?? hz);
+    this.reading = target && {
+      hz,
+      midi,
+      target,
+      cents: centsFrom(target.hz, hz),
+    };
+    this.needleCents = target && centsFrom(target.hz, needleHz ?? hz);
   }
 
   reset(): void {

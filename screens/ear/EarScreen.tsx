@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../../controls/Button';
+import { Message } from '../../controls/Message';
 import { Page } from '../../controls/Page';
-import { Remark } from '../../controls/Remark';
 import { EarDrill } from '../../engines/EarDrill';
 import { drawQuestions, type EarOptions } from '../../practice/ear/questions';
 import { PRO_FEATURES } from '../../practice/pro/features';
@@ -41,9 +41,11 @@ export function EarScreen() {
       }
     >
       <Page gap={16}>
-        <Remark
+        <Message
           icon="ear-hearing"
-          text="Ten questions. You hear a named note and then one to find. Tap it on the fingerboard, or play it on your violin."
+          color="accent"
+          title="Find the note you hear"
+          text="Ten questions. A named note sounds, then the one to find. Tap it on the fingerboard, or play it."
         />
         <DrillOptions options={options} onChange={setOptions} />
         <RecentScores />

@@ -1,11 +1,15 @@
-import { useEffect } from 'react';
-import styled from 'styled-components/native';
+import { useEffect, useMemo } from 'react';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../../controls/Icon';
+import { StaffHead } from '../../controls/staff/StaffHead';
+import { melodyOnStaff } from '../../controls/staff/staffLayout';
 import type { DrillState } from '../../engines/EarDrill';
+import { spotsOf } from '../../music/fingerboard';
+import { A_STRING } from '../../music/strings';
 import type { EarQuestion } from '../../practice/ear/questions';
 import type { EarAnswer } from '../../practice/ear/session';
 import { useEngine, useServices } from '../../state/hooks';
-import { Fill, Surface } from '../../theme/layout';
+import { Fill, Row, Surface } from '../../theme/layout';
 import type { ColorName } from '../../theme/palettes';
 import { Caption, Heading, scaled } from '../../theme/type';
 import { feedbackText, referenceName } from '../../wording/ear';
@@ -67,6 +71,21 @@ export function Prompt(props: Props) {
     props,
     useEngine(listener.microphone) === 'open',
   );
+  const { position, given, target } = props.question;
+  const space = useTheme().isCompact ? 6 : 8;
+  const { layout } = useMemo(
+    () =>
+      melodyOnStaff(
+        spotsOf(position, null).map(({ spelling }) => spelling),
+        null,
+        space,
+      ),
+    [position, space],
+  );
+  const shown =
+    props.phase === 'feedback'
+      ? target.spelling
+      : props.phase === 'reference' && (given?.spelling ?? A_STRING.note);
   // Only the feedback is spoken: anything sooner would talk over the notes.
   const spoken = props.phase === 'feedback' && aloud(`${title}. ${text}`);
 
@@ -78,11 +97,14 @@ export function Prompt(props: Props) {
 
   return (
     <Card testID="prompt" accessible>
-      <Icon name={icon} color={color ?? 'accent'} size={32} />
+      <StaffHead layout={layout} chord={shown ? [shown] : []} />
       <Fill>
-        <Heading $color={color} $mostScale={1.2}>
-          {title}
-        </Heading>
+        <Row $gap={4}>
+          <Icon name={icon} color={color ?? 'accent'} size={22} />
+          <Heading $color={color} $mostScale={1.1}>
+            {title}
+          </Heading>
+        </Row>
         <Caption $mostScale={1.2}>{text}</Caption>
       </Fill>
     </Card>
@@ -94,6 +116,7 @@ const Card = styled(Surface)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  min-height: ${({ theme }) => scaled(theme, theme.isCompact ? 70 : 84, 1.2)}px;
+  min-height: ${({ theme }) =>
+    scaled(theme, theme.isCompact ? 76 : 100, 1.2)}px;
   padding: 2px 12px;
 `;

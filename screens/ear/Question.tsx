@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../controls/Button';
 import { Fingerboard } from '../../controls/fingerboard/Fingerboard';
 import { IconButton } from '../../controls/IconButton';
@@ -21,7 +22,7 @@ export function Question({
   drill: EarDrill;
   onLeave(): void;
 }) {
-  const { phase, index, answers } = useEngine(drill);
+  const { phase, index, asked, answers } = useEngine(drill);
   const { questions } = drill;
   const { position, target, given } = questions[index];
   const spots = useMemo(() => spotsOf(position, null), [position]);
@@ -30,6 +31,16 @@ export function Question({
     ({ midi, spelling }: Spot) => drill.answer({ midi, spelling, cents: null }),
     [drill],
   );
+
+  // On a short screen the revealed answer may lie beyond the edge.
+  const page = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (answered && target.finger > 2) {
+      page.current?.scrollToEnd({ animated: false });
+    } else if (answered) {
+      page.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [answered, target]);
 
   function fillOf({ midi }: Spot) {
     if (answered && midi === target.midi) {
@@ -67,7 +78,7 @@ export function Question({
               label="Skip"
               large
               share={0}
-              disabled={phase === 'reference'}
+              disabled={!asked}
               onPress={() => drill.answer(null)}
             />
           )}
@@ -88,7 +99,7 @@ export function Question({
           answer={answers[index]}
         />
       </Pinned>
-      <Page>
+      <Page ref={page}>
         <Fingerboard spots={spots} fillOf={fillOf} onPress={tap} />
       </Page>
     </Screen>

@@ -30,7 +30,7 @@ export function KeyPicker({ chosen, onChange }: Props) {
         share={0}
         onPress={() => gate.pass(() => setOpen(true))}
       >
-        <Icon name="chevron-down" />
+        {!gate.locked && <Icon name="chevron-down" />}
       </Button>
       {open && (
         <Sheet title="Highlight a key" onClose={() => setOpen(false)}>

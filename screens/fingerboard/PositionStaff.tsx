@@ -88,6 +88,7 @@ const Staff = styled(StaffPanel)`
 
 const BarLine = styled.View<{ $top: number; $height: number }>`
   width: 2px;
+  margin-right: 10px;
   margin-top: ${({ $top }) => $top}px;
   height: ${({ $height }) => $height}px;
   background-color: ${({ theme }) => theme.muted};

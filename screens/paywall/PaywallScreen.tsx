@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Button } from '../../controls/Button';
+import { Message } from '../../controls/Message';
 import { Page } from '../../controls/Page';
-import { Remark } from '../../controls/Remark';
 import { useAppSelector } from '../../state/hooks';
 import { selectOwnedProduct, selectPlan } from '../../state/plan';
 import { planText } from '../../wording/pro';
@@ -38,10 +38,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     >
       <Page gap={16}>
         {isPro && (
-          <Remark
+          <Message
             icon="check-circle-outline"
             color="inTune"
-            text={`${planText(owned)} Thank you.`}
+            title="Everything is unlocked"
+            text={planText(owned)}
           />
         )}
         <Features wanted={wanted} />

@@ -46,6 +46,7 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
         {take.status === 'complete' ? (
           <Message
             icon="check-circle-outline"
+            color="inTune"
             title="Exercise complete"
             text="Saved to your takes."
           />

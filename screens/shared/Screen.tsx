@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { IconButton } from '../../controls/IconButton';
 import { Fill, PageColumn, Row } from '../../theme/layout';
-import { Heading, Headline } from '../../theme/type';
+import { Headline, Label } from '../../theme/type';
 import { aloud } from '../../wording/notes';
 import { useAppNavigation } from '../routes';
 import { RunningClick } from './RunningClick';
@@ -38,7 +38,7 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: isTab ? 0 : insets.bottom,
   };
-  const Title = title.length > LONG_TITLE ? Heading : Headline;
+  const Title = title.length > LONG_TITLE ? Label : Headline;
   return (
     <Fill style={clearance}>
       <Header $gap={4}>

@@ -17,23 +17,18 @@ interface Props {
 /** How a take went: its figures, and what a teacher would say. */
 export const TakeVerdict = memo(function Verdict({ take, previous }: Props) {
   const leftOut = leftOutText(take);
+  const findings = findingsOf(take);
+  const clean = findings.every(({ kind }) => kind === 'clean');
   return (
     <Stack>
       <Caption>{takeTerms(take)}</Caption>
       <Figures figures={takeFigures(take, previous)} />
       {leftOut !== '' && <Caption>{leftOut}</Caption>}
-      {findingsOf(take).map((finding, index) => (
-        <Remark
-          key={index}
-          icon={
-            finding.kind === 'clean'
-              ? 'check-circle-outline'
-              : 'lightbulb-outline'
-          }
-          color={finding.kind === 'clean' ? 'inTune' : 'accent'}
-          text={findingText(finding, take)}
-        />
-      ))}
+      <Remark
+        icon={clean ? 'check-circle-outline' : 'lightbulb-outline'}
+        color={clean ? 'inTune' : 'accent'}
+        sentences={findings.map(finding => findingText(finding, take))}
+      />
     </Stack>
   );
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import styled, { type DefaultTheme } from 'styled-components/native';
+import styled, { useTheme, type DefaultTheme } from 'styled-components/native';
 import { Touchable } from '../../controls/Touchable';
 import { figuresOf, isJudgedByLanding } from '../../practice/takes/review';
 import type { Take, TakeNote } from '../../practice/takes/take';
@@ -26,7 +26,8 @@ const column = (name: keyof typeof SHARES) =>
   } as const);
 
 export function TableHeading({ take }: { take: Take }) {
-  const Words = isJudgedByLanding(take) ? Legend : Caption;
+  const Words =
+    useTheme().isCompact || isJudgedByLanding(take) ? Legend : Caption;
   const heading = (name: keyof typeof SHARES, text: string) => (
     <Words {...column(name)} $mostScale={1}>
       {text}
