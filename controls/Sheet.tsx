@@ -22,8 +22,8 @@ export function Sheet({ title, onClose, children }: Props) {
     <Modal {...overlayProps(title, onClose)}>
       <Scrim>
         <Pressable
-          accessible={false}
-          tabIndex={-1}
+          role="button"
+          aria-label="Close"
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { hzOfMidi } from '../music/frequency';
 import { A_STRING } from '../music/strings';
 import type { PitchFrame } from '../pitch/frame';
-import type { Unsubscribe } from '../ports';
+import type { Ports, Unsubscribe } from '../ports';
 import type { EarQuestion } from '../practice/ear/questions';
 import { marked, playedAnswer, type EarAnswer } from '../practice/ear/session';
 import { NoteTracker } from '../practice/hearing/NoteTracker';
@@ -18,7 +18,13 @@ const LOOK_MS = { correct: 2000, incorrect: 3500 };
 
 export interface DrillState {
   /** The named note sounds as the reference, and then the note to find. */
-  phase: 'reference' | 'question' | 'answering' | 'feedback' | 'done';
+  phase:
+    | 'reference'
+    | 'question'
+    | 'interrupted'
+    | 'answering'
+    | 'feedback'
+    | 'done';
   index: number;
   /** The note to find has sounded, so a tap is an answer. */
   asked: boolean;
@@ -27,6 +33,7 @@ export interface DrillState {
 }
 
 interface Engines {
+  ports: Pick<Ports, 'speaker'>;
   listener: Listener;
   player: NotePlayer;
   earSessions: EarSessions;
@@ -48,17 +55,22 @@ export class EarDrill extends Observable<DrillState> implements Ear {
 
   /** Sounds and listens until the returned function is called. It may be resumed again. */
   resume(): Unsubscribe {
-    const { listener, player } = this.engines;
-    const stopListening = listener.listen(this);
-    const stopFollowing = player.subscribe(
-      () => player.state.sounding === null && this.afterSound(),
-    );
+    const { listener, player, ports } = this.engines;
+    const subscriptions = [
+      listener.listen(this),
+      player.subscribe(
+        () => player.state.sounding === null && this.afterSound(),
+      ),
+      ports.speaker.subscribe(
+        event =>
+          event === 'interrupted' && this.isAsking && this.enter('interrupted'),
+      ),
+    ];
     if (this.isAsking) {
       this.replay();
     }
     return () => {
-      stopListening();
-      stopFollowing();
+      subscriptions.forEach(unsubscribe => unsubscribe());
       clearTimeout(this.moveOn);
       player.stop();
     };

@@ -42,6 +42,12 @@ function wordsFor({ phase, question, answer }: Props, canHear: boolean): Words {
         title: 'Find this note',
         text: `How far is it from ${referenceName(question)}?`,
       };
+    case 'interrupted':
+      return {
+        icon: 'pause-circle-outline',
+        title: 'Interrupted',
+        text: 'Press Replay to go on.',
+      };
     case 'answering':
       return canHear
         ? {

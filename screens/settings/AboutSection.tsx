@@ -3,6 +3,7 @@ import { Explainer } from '../../controls/Explainer';
 import { version } from '../../package.json';
 import { Body } from '../../theme/type';
 import { FONT_CREDITS } from '../../wording/explanations';
+import { SOUND_CREDITS } from '../../wording/soundCredits';
 import { Section } from './Section';
 
 export function AboutSection() {
@@ -10,7 +11,10 @@ export function AboutSection() {
     <Section title="About">
       <View>
         <Body>Truebow {version}</Body>
-        <Explainer label="Credits" passages={FONT_CREDITS} />
+        <Explainer
+          label="Credits"
+          passages={[...SOUND_CREDITS, ...FONT_CREDITS]}
+        />
       </View>
     </Section>
   );

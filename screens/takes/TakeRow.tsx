@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -24,6 +24,9 @@ export const TakeRow = memo(function SwipedRow({
   onOpen,
   onDelete,
 }: Props) {
+  // The lift that ends a swipe is not a tap.
+  const swiped = useRef(false);
+
   const scale = {
     height: 24,
     barWidth: 5,
@@ -52,13 +55,18 @@ export const TakeRow = memo(function SwipedRow({
     </Delete>
   );
   return (
-    <Swipeable overshootRight={false} renderRightActions={deleteAction}>
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={deleteAction}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
+    >
       <Ground>
         <Line
           aria-label={spokenSummary(take)}
           accessibilityActions={DELETE}
           onAccessibilityAction={() => onDelete(take)}
-          onPress={() => onOpen(take)}
+          onPress={() => swiped.current || onOpen(take)}
         >
           <Words $gap={4}>
             <Heading>{takeTitle(take)}</Heading>

@@ -20,6 +20,7 @@ import { TakeRow } from './TakeRow';
 import { Tendencies } from './Tendencies';
 import { useHistory } from './useHistory';
 
+const HEADER = { paddingBottom: 4 };
 const CONTENT = { ...pageColumn, flexGrow: 1, paddingBottom: 16 };
 
 export function TakesScreen({ navigation }: ScreenProps<'Takes'>) {
@@ -52,6 +53,7 @@ export function TakesScreen({ navigation }: ScreenProps<'Takes'>) {
             <TakeRow take={item} onOpen={open} onDelete={setDoomed} />
           )}
           onEndReached={loadMore}
+          ListHeaderComponentStyle={HEADER}
           ListHeaderComponent={
             <Stack>
               {explaining && (

@@ -4,6 +4,7 @@ import { spotsOf } from '../../music/fingerboard';
 import { spokenSpot } from '../../wording/fingering';
 import {
   control,
+  happen,
   hzSounding,
   launch,
   launchAsPro,
@@ -92,6 +93,17 @@ test('a question that was cut off is asked again on return', async () => {
   await launch();
   await tap('Ear Training', 'Start');
   await leaveAndReturn();
+  await tapPitch(await hearQuestion());
+  expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
+test('a call silences the question until Replay', async () => {
+  await launch();
+  await tap('Ear Training', 'Start');
+  await happen(() => phone.speaker.emit('interrupted'));
+  await wait(1);
+  expect(phone.speaker.leases).toBe(0);
+  await tap('Replay');
   await tapPitch(await hearQuestion());
   expect(screen.getByText('Correct')).toBeOnTheScreen();
 });

@@ -54,7 +54,6 @@ export function launchAsPro() {
 export async function restart({ hoursLater = 0 } = {}) {
   await act(async () => phone.kill());
   screen.unmount();
-  jest.clearAllTimers();
   jest.setSystemTime(Date.now() + hoursLater * 3_600_000);
   await launch();
 }

@@ -76,8 +76,7 @@ test.each([1, 2, 3])(
     let deletions = 0;
     let mayDeleteAll = false;
 
-    async function tapAnything() {
-      const { controls } = reachable();
+    async function tapAnything({ controls }) {
       const nameOf = control => control.props.accessibilityLabel ?? '';
       // Left to chance alone, the walk would stay among a screen's many small controls.
       const leading = controls.filter(
@@ -96,6 +95,7 @@ test.each([1, 2, 3])(
     await fillWithSampleTakes(phone.database, 5);
     await launchAsPro();
     let before = await storedNotes();
+    let inView = reachable();
     for (let action = 0; action < ACTIONS; action++) {
       const roll = draw(0, 1);
       if (roll < 0.08) {
@@ -103,14 +103,15 @@ test.each([1, 2, 3])(
       } else if (roll < (phone.microphone.sink ? 0.45 : 0.12)) {
         await play(any(SOUNDS));
       } else {
-        await tapAnything();
+        await tapAnything(inView);
       }
       const now = await storedNotes();
       const lost = [...before].filter(([id, notes]) => !(now.get(id) >= notes));
       deletions -= mayDeleteAll ? 0 : lost.length;
       expect(deletions).toBeGreaterThanOrEqual(0);
       before = now;
-      const shown = reachable().words.join('|');
+      inView = reachable();
+      const shown = inView.words.join('|');
       expect(shown).not.toContain('ran into a problem');
       expect(
         phone.microphone.sink === null ||

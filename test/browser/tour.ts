@@ -9,6 +9,12 @@ export async function tour(page, app, look, query = '') {
   await visit('no microphone', 'Tuner');
   await visit('no takes', 'Takes');
   await visit('store unavailable', 'Back', 'Practice, needs Pro');
+  await visit('ear training', 'Close', 'Ear Training');
+  await visit('ear question', 'Start');
+  await app.text('Your turn').waitFor();
+  await visit('ear feedback', 'G string, open, G3');
+  await visit('ear score', ...Array(9).fill(['Next', 'Skip']).flat(), 'Score');
+  await visit('ear scores', 'Done');
 
   await page.goto(`/?tone=368&takes=12${query}`);
   await visit('tuner', 'Tuner');
@@ -30,12 +36,6 @@ export async function tour(page, app, look, query = '') {
   );
   await visit('trainer', 'Tempo Trainer', 'Quiet Count');
   await visit('fingerboard', 'Fingerboard', 'G string, fourth finger, D4');
-  await visit('ear training', 'Ear Training', /^Stop the metronome/);
-  await visit('ear question', 'Start');
-  await app.text('Your turn').waitFor();
-  await visit('ear feedback', 'G string, open, G3');
-  await visit('ear score', ...Array(9).fill(['Next', 'Skip']).flat(), 'Score');
-  await visit('ear scores', 'Done');
   await visit('settings', 'Settings');
   await visit('credits', 'About temperaments', 'Credits');
   await visit('paywall', 'See what Pro adds');
