@@ -8,6 +8,8 @@ const CAPACITY = 2 ** 14;
 
 /** No vibrato reaches this far from its centre. */
 export const STRAY_CENTS = 130;
+/** A start 30 dB under the note's peak is the last stroke still ringing. */
+const FAINT_SHARE = 1 / 32;
 
 /** The frames of the sound in hand, in buffers that are allocated once. */
 export class FrameLog {
@@ -50,8 +52,11 @@ export class FrameLog {
     let last = from;
     let heard = 0;
     let totalClarity = 0;
+    const faint = FAINT_SHARE * Math.max(...this.levels.subarray(from, to));
     for (let i = from; i < to; i++) {
-      const belongs = Math.abs(this.cents[i] - centre) < STRAY_CENTS;
+      const belongs =
+        Math.abs(this.cents[i] - centre) < STRAY_CENTS &&
+        (heard > 0 || this.levels[i] >= faint);
       cents[i - from] = belongs ? this.cents[i] : NaN;
       levels[i - from] = this.levels[i];
       if (belongs) {
@@ -71,6 +76,7 @@ export class FrameLog {
       cents: fillGaps(cents.slice(first - from, last + 1 - from)),
       levels: levels.slice(first - from, last + 1 - from),
       clarity: totalClarity / heard,
+      heardShare: heard / (last + 1 - first),
     };
   }
 }

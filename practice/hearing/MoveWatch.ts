@@ -6,55 +6,70 @@ const SLACK_CENTS = 40;
 const ENOUGH_EVIDENCE = 400;
 /** So that a few wild frames are never enough. */
 const MOST_EVIDENCE_PER_FRAME = 70;
+/** No swing lasts this long. By then the pitch has moved if it is a quarter-tone away, and was corrected if not. */
+const LONGEST_DOUBT_FRAMES = 20;
+const QUARTER_TONE_EVIDENCE = LONGEST_DOUBT_FRAMES * (50 - SLACK_CENTS);
+/** The first few frames alone are too poor a centre to hold on to. */
+const FEWEST_FRAMES = 8;
+const OCTAVE_CENTS = 1200;
 
 /**
  * Tells a lasting move of a note's centre from vibrato and stray frames, with a
- * cumulative sum (CUSUM) on either side: a swing takes back the evidence that it gave.
+ * cumulative sum (CUSUM): a swing takes back the evidence that it gave.
  */
 export class MoveWatch {
   /** The mean pitch so far, without the frames in doubt. */
   centre = 0;
   /** The first of the frames that may belong to another note. */
   doubtFrom = 0;
-  private above = 0;
-  private below = 0;
-  private aboveFrom = 0;
-  private belowFrom = 0;
+  private doubtFrames = 0;
+  private evidence = 0;
+  /** 1 if the evidence is of a move up, and -1 if down. */
+  private side = 1;
   private total = 0;
   private count = 0;
 
   /** True once the centre has moved, which it did at `doubtFrom`. */
   hasMoved(cents: number, index: number): boolean {
     const offset = this.count === 0 ? 0 : cents - this.centre;
-    if (Math.abs(offset) < STRAY_CENTS) {
+    if (offset < STRAY_CENTS && offset > -STRAY_CENTS) {
       this.total += cents;
       this.count++;
     }
-    this.above = gather(this.above, offset);
-    this.below = gather(this.below, -offset);
-    if (this.above === 0) {
-      this.aboveFrom = index + 1;
+    if (this.side * offset < -SLACK_CENTS) {
+      this.side = -this.side;
+      this.endDoubt(index);
     }
-    if (this.below === 0) {
-      this.belowFrom = index + 1;
+    this.evidence += evidenceOf(this.side * offset);
+    const isDue = ++this.doubtFrames === LONGEST_DOUBT_FRAMES;
+    if (this.evidence > (isDue ? QUARTER_TONE_EVIDENCE : ENOUGH_EVIDENCE)) {
+      return true;
     }
-    const isAbove = this.above > this.below;
-    const evidence = isAbove ? this.above : this.below;
-    this.doubtFrom = isAbove ? this.aboveFrom : this.belowFrom;
-    if (evidence === 0) {
+    if (isDue || this.evidence <= 0) {
+      this.endDoubt(index + 1);
+    }
+    if (this.doubtFrames === 0 || this.count <= FEWEST_FRAMES) {
       this.centre = this.total / this.count;
     }
-    return evidence > ENOUGH_EVIDENCE;
+    return false;
   }
 
   reset(): void {
-    this.above = this.below = this.total = this.count = 0;
+    this.total = this.count = 0;
+    this.endDoubt(0);
+  }
+
+  private endDoubt(index: number): void {
+    this.doubtFrom = index;
+    this.evidence = this.doubtFrames = 0;
   }
 }
 
-function gather(evidence: number, offset: number): number {
-  return Math.max(
-    0,
-    evidence + Math.min(offset - SLACK_CENTS, MOST_EVIDENCE_PER_FRAME),
-  );
+function evidenceOf(distance: number): number {
+  if (distance - SLACK_CENTS < MOST_EVIDENCE_PER_FRAME) {
+    return distance - SLACK_CENTS;
+  }
+  // A light bow, like a detector, slips an octave for a moment, so that must last twice as long.
+  const isOctave = Math.abs(distance - OCTAVE_CENTS) < STRAY_CENTS;
+  return MOST_EVIDENCE_PER_FRAME / (isOctave ? 2 : 1);
 }

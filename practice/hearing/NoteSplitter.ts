@@ -6,6 +6,8 @@ import type { Stretch } from './stretch';
 
 /** A shorter loss of pitch is a dropout, not a silence. */
 export const SILENCE_SECONDS = 0.15;
+/** An earlier dip is more often a rough attack, and a cut there could lose a held note. */
+const FIRST_STROKE_FRAME = 33;
 
 /** Cuts frames into stretches: at a silence, a lasting move of the centre or a new bow stroke. */
 export class NoteSplitter {
@@ -40,7 +42,7 @@ export class NoteSplitter {
     }
     log.add(frame);
     const dip = log.length - 1 - STROKE_REACH;
-    if (dip >= STROKE_REACH && isNewStroke(log, dip)) {
+    if (dip >= FIRST_STROKE_FRAME && isNewStroke(log, dip)) {
       this.cutAt(dip);
     }
     this.cutAtMoves();
@@ -53,7 +55,7 @@ export class NoteSplitter {
     while (from > 0 && log.times[from - 1] >= since) {
       from--;
     }
-    return log.stretchAround(this.watch.centre, from, log.length);
+    return log.stretchAround(this.watch.centre, from, this.watch.doubtFrom);
   }
 
   /** Ends the stretch that still sounds. */

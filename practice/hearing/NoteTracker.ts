@@ -1,22 +1,26 @@
+import { shiftByCents } from '../../music/frequency';
 import type { PitchFrame } from '../../pitch/frame';
 import { describeNote } from './describeNote';
 import type { HeardNote } from './heardNote';
+import { HELD_SECONDS, kindOfSound } from './kindOfSound';
 import { NoteSplitter } from './NoteSplitter';
-import { separateVibrato } from './separateVibrato';
-import { HELD_SECONDS, isSlide } from './steadiness';
-import type { Stretch } from './stretch';
+import { shapeOf } from './pitchShape';
+import { BASE_HZ, type Stretch } from './stretch';
 
 export type { HeardNote };
 
-/** Anything shorter is a scrape or the way to a note. */
-const QUICKEST_SECONDS = 0.075;
 /** How far back `steadyHz` looks, which bounds its cost. */
 const RECENT_SECONDS = 1;
+/** Soon after a note, a sound 24 dB softer is a ringing string or the next room. */
+const BACKGROUND_SHARE = 1 / 16;
+const BACKGROUND_SECONDS = 2;
 
 /** Turns frames into held notes, and counts those too quick to judge. */
 export class NoteTracker {
   quickNotes = 0;
   private readonly splitter = new NoteSplitter(stretch => this.keep(stretch));
+  private backgroundLevel = 0;
+  private backgroundUntil = 0;
 
   constructor(private readonly onNote: (note: HeardNote) => void) {}
 
@@ -27,7 +31,13 @@ export class NoteTracker {
   /** The centre of the note now sounding, once it has been held. */
   steadyHz(): number | null {
     const stretch = this.splitter.sounding(this.splitter.now - RECENT_SECONDS);
-    return (stretch && this.heldNote(stretch))?.measuredHz ?? null;
+    if (!stretch || stretch.seconds < HELD_SECONDS) {
+      return null;
+    }
+    const shape = shapeOf(stretch);
+    return kindOfSound(stretch, shape) === 'held'
+      ? shiftByCents(BASE_HZ, shape.centre)
+      : null;
   }
 
   /** Ends the note that still sounds. Pushing may go on afterwards. */
@@ -35,28 +45,25 @@ export class NoteTracker {
     this.splitter.finish();
   }
 
+  private isBackground({ start, levels }: Stretch): boolean {
+    return (
+      start < this.backgroundUntil &&
+      levels.every(level => level < this.backgroundLevel)
+    );
+  }
+
   private keep(stretch: Stretch): void {
-    const note = this.heldNote(stretch);
-    if (note) {
-      this.onNote(note);
-    } else if (isQuickNote(stretch)) {
+    if (this.isBackground(stretch)) {
+      return;
+    }
+    const shape = shapeOf(stretch);
+    const kind = kindOfSound(stretch, shape);
+    if (kind === 'held') {
+      this.backgroundLevel = BACKGROUND_SHARE * Math.max(...stretch.levels);
+      this.backgroundUntil = this.splitter.now + BACKGROUND_SECONDS;
+      this.onNote(describeNote(stretch, shape, this.splitter.origin));
+    } else if (kind === 'quick') {
       this.quickNotes++;
     }
   }
-
-  private heldNote(stretch: Stretch): HeardNote | null {
-    if (stretch.seconds < HELD_SECONDS) {
-      return null;
-    }
-    const shape = separateVibrato(stretch);
-    return isSlide(shape.centreLine)
-      ? null
-      : describeNote(stretch, shape, this.splitter.origin);
-  }
-}
-
-function isQuickNote({ seconds, cents }: Stretch): boolean {
-  return (
-    seconds >= QUICKEST_SECONDS && seconds < HELD_SECONDS && !isSlide(cents)
-  );
 }

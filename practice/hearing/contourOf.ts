@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { movingMean, valueAt } from './curves';
+import type { PitchShape } from './pitchShape';
 import type { Stretch } from './stretch';
 
 const POINTS_PER_SECOND = 50;
@@ -10,8 +11,7 @@ const FEWEST_POINTS_PER_SECOND = 36;
 /** The pitch at even steps, in cents from `centre`. A long note keeps only its centre line. */
 export function contourOf(
   { seconds, cents }: Stretch,
-  centreLine: readonly number[],
-  centre: number,
+  { centre, centreLine }: PitchShape,
 ): number[] {
   const points = Math.min(
     Math.ceil(seconds * POINTS_PER_SECOND) + 1,

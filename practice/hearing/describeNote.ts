@@ -1,14 +1,12 @@
-import { median } from 'es-toolkit';
 import { shiftByCents } from '../../music/frequency';
 import { contourOf } from './contourOf';
 import type { HeardNote } from './heardNote';
-import type { PitchShape } from './separateVibrato';
+import type { PitchShape } from './pitchShape';
 import { findLanding, framesToSettle } from './steadiness';
 import { BASE_HZ, frameSecondsOf, type Stretch } from './stretch';
 
-/** Where a note came to rest, and how it got there. */
-export interface Course {
-  centre: number;
+/** How a note reached its centre. */
+interface Approach {
   landing: number;
   settleFrames: number;
 }
@@ -16,28 +14,29 @@ export interface Course {
 /** `origin` is the time that `startMs` counts from. */
 export function describeNote(
   stretch: Stretch,
-  { centreLine, vibrato }: PitchShape,
+  shape: PitchShape,
   origin: number,
-  { centre, landing, settleFrames }: Course = courseOf(centreLine),
+  { landing, settleFrames }: Approach = approachOf(shape),
 ): HeardNote {
   return {
     startMs: 1000 * (stretch.start - origin),
     durationMs: 1000 * stretch.seconds,
-    measuredHz: shiftByCents(BASE_HZ, centre),
+    measuredHz: shiftByCents(BASE_HZ, shape.centre),
     clarity: stretch.clarity,
     landingHz: shiftByCents(BASE_HZ, landing),
     settleMs: 1000 * settleFrames * frameSecondsOf(stretch),
-    vibrato,
-    contour: contourOf(stretch, centreLine, centre),
+    vibrato: shape.vibrato,
+    contour: contourOf(stretch, shape),
   };
 }
 
-function courseOf(centreLine: readonly number[]): Course {
-  const centre = median(centreLine);
-  const landing = findLanding(centreLine) ?? { frame: 0, cents: centre };
+function approachOf({ centre, centreLine }: PitchShape): Approach {
+  const { frame, cents } = findLanding(centreLine) ?? {
+    frame: 0,
+    cents: centre,
+  };
   return {
-    centre,
-    landing: landing.cents,
-    settleFrames: framesToSettle(centreLine, landing.frame, centre),
+    landing: cents,
+    settleFrames: framesToSettle(centreLine, frame, centre),
   };
 }

@@ -1,7 +1,5 @@
-import { median, range } from 'es-toolkit';
-
-/** A note is a pitch that is held this long. */
-export const HELD_SECONDS = 0.3;
+import { median } from 'es-toolkit';
+import { spanOf } from './curves';
 
 /** A steady moment stays within a few cents for 70 ms. */
 const STEADY_FRAMES = 7;
@@ -9,7 +7,6 @@ const STEADY_CENTS = 5;
 /** A note has settled once it stays near its centre for 100 ms. */
 const SETTLED_FRAMES = 10;
 const SETTLED_CENTS = 5;
-const SLIDE_CENTS_PER_QUARTER = 12;
 
 export interface Landing {
   frame: number;
@@ -23,7 +20,7 @@ export function findLanding(
 ): Landing | null {
   for (let frame = 0; frame + STEADY_FRAMES <= centreLine.length; frame++) {
     const moment = centreLine.slice(frame, frame + STEADY_FRAMES);
-    if (Math.max(...moment) - Math.min(...moment) <= STEADY_CENTS) {
+    if (spanOf(moment) <= STEADY_CENTS) {
       const cents = median(moment);
       if (counts(cents)) {
         return { frame, cents };
@@ -50,16 +47,4 @@ export function framesToSettle(
     }
   }
   return settled - from;
-}
-
-/** A slide keeps moving one way, from each quarter of its length to the next. */
-export function isSlide(centreLine: readonly number[]): boolean {
-  const quarter = centreLine.length / 4;
-  const pitches = range(4).map(i =>
-    median(centreLine.slice(i * quarter, (i + 1) * quarter)),
-  );
-  const direction = Math.sign(pitches[3] - pitches[0]);
-  return range(3).every(
-    i => direction * (pitches[i + 1] - pitches[i]) > SLIDE_CENTS_PER_QUARTER,
-  );
 }

@@ -11,6 +11,8 @@ export interface Stretch {
   cents: number[];
   levels: number[];
   clarity: number;
+  /** The share of its frames that were no dropout. */
+  heardShare: number;
 }
 
 export function frameSecondsOf({ seconds, cents }: Stretch): number {
@@ -19,17 +21,17 @@ export function frameSecondsOf({ seconds, cents }: Stretch): number {
 
 /** What sounded between two times, which may be nothing. */
 export function partOf(stretch: Stretch, from: number, to: number): Stretch {
-  const { start, cents, levels, clarity } = stretch;
+  const { start, cents, levels } = stretch;
   const frameSeconds = frameSecondsOf(stretch);
   const [first, end] = [from, to].map(time =>
     clamp(Math.round((time - start) / frameSeconds), 0, cents.length),
   );
   return {
+    ...stretch,
     start: start + first * frameSeconds,
     seconds: (end - first) * frameSeconds,
     cents: cents.slice(first, end),
     levels: levels.slice(first, end),
-    clarity,
   };
 }
 
@@ -41,5 +43,6 @@ export function joinStretches(stretches: readonly Stretch[]): Stretch {
     cents: stretches.flatMap(stretch => stretch.cents),
     levels: stretches.flatMap(stretch => stretch.levels),
     clarity: meanBy(stretches, stretch => stretch.clarity),
+    heardShare: meanBy(stretches, stretch => stretch.heardShare),
   };
 }

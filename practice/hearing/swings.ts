@@ -1,4 +1,5 @@
-import { median } from 'es-toolkit';
+import { meanBy, median } from 'es-toolkit';
+import { meanBetween } from './curves';
 
 /** A crest or a trough of the pitch. */
 interface Turn {
@@ -11,8 +12,9 @@ interface Turn {
 export interface Swing {
   from: number;
   to: number;
-  widthCents: number;
+  lowCents: number;
   middleCents: number;
+  widthCents: number;
 }
 
 /** The pitch has turned once it has come back this far. */
@@ -22,26 +24,55 @@ const FEWEST_FRAMES = 4.5;
 const MOST_FRAMES = 16;
 /** A first or last swing this much wider than the rest is the attack or the release. */
 const ODD_WIDTH = 1.6;
+const FEWEST_TRILL_SWINGS = 6;
+const NARROWEST_TRILL_CENTS = 60;
+/** Vibrato spends about 0.3 of its time in the middle half of its width. */
+const TRILL_SHARE_IN_MIDDLE = 0.16;
 
-/** Each unbroken series of swings in a smoothed pitch curve. */
-export function findWaves(curve: readonly number[]): Swing[][] {
-  const turns = findTurns(curve);
+/** Each unbroken series of swings in a smoothed curve, clear of the `margin` that smoothing bends at each end. */
+export function findWaves(curve: readonly number[], margin: number): Swing[][] {
+  const turns = findTurns(curve).filter(
+    ({ at }) => at > margin && at < curve.length - 1 - margin,
+  );
   const waves: Swing[][] = [[]];
   for (let i = 1; i < turns.length; i++) {
-    const from = turns[i - 1];
-    const to = turns[i];
-    if (to.at - from.at < FEWEST_FRAMES || to.at - from.at > MOST_FRAMES) {
+    const frames = turns[i].at - turns[i - 1].at;
+    if (frames < FEWEST_FRAMES || frames > MOST_FRAMES) {
       waves.push([]);
     } else {
-      waves[waves.length - 1].push({
-        from: from.at,
-        to: to.at,
-        widthCents: Math.abs(to.cents - from.cents),
-        middleCents: (from.cents + to.cents) / 2,
-      });
+      waves[waves.length - 1].push(swingBetween(turns[i - 1], turns[i], curve));
     }
   }
   return waves.filter(wave => wave.length > 0).map(withoutOddEnds);
+}
+
+/** Two fingers a narrow semitone apart swing like a wide vibrato, but jump across the middle. */
+export function isTrill(
+  wave: readonly Swing[],
+  cents: readonly number[],
+): boolean {
+  const wide = wave.filter(swing => swing.widthCents >= NARROWEST_TRILL_CENTS);
+  const shareInMiddle = ({ from, to, lowCents, widthCents }: Swing) =>
+    cents
+      .slice(Math.ceil(from), Math.ceil(to))
+      .filter(pitch => Math.abs((pitch - lowCents) / widthCents - 0.5) < 0.25)
+      .length /
+    (to - from);
+  return (
+    wide.length >= FEWEST_TRILL_SWINGS &&
+    meanBy(wide, shareInMiddle) < TRILL_SHARE_IN_MIDDLE
+  );
+}
+
+function swingBetween(from: Turn, to: Turn, curve: readonly number[]): Swing {
+  const quarter = (to.at - from.at) / 4;
+  return {
+    from: from.at,
+    to: to.at,
+    lowCents: Math.min(from.cents, to.cents),
+    middleCents: meanBetween(curve, from.at + quarter, to.at - quarter),
+    widthCents: Math.abs(to.cents - from.cents),
+  };
 }
 
 function withoutOddEnds(wave: Swing[]): Swing[] {
@@ -52,11 +83,15 @@ function withoutOddEnds(wave: Swing[]): Swing[] {
 }
 
 function findTurns(curve: readonly number[]): Turn[] {
+  // The first frame is no turn, since the way to it is unknown.
+  const firstMove = curve.findIndex(cents => Math.abs(cents - curve[0]) > 1);
+  if (firstMove < 0) {
+    return [];
+  }
   const turns: Turn[] = [];
-  const setOff = curve.findIndex(cents => Math.abs(cents - curve[0]) > 1);
-  let direction = Math.sign(curve[setOff] - curve[0]);
-  let furthest = setOff;
-  for (let i = setOff + 1; setOff > 0 && i < curve.length; i++) {
+  let direction = Math.sign(curve[firstMove] - curve[0]);
+  let furthest = firstMove;
+  for (let i = firstMove + 1; i < curve.length; i++) {
     const gain = direction * (curve[i] - curve[furthest]);
     if (gain > 0) {
       furthest = i;
@@ -71,8 +106,11 @@ function findTurns(curve: readonly number[]): Turn[] {
 
 /** The vertex of the parabola through three frames. */
 function turnNear(curve: readonly number[], index: number): Turn {
-  const slope = (curve[index + 1] - curve[index - 1]) / 2;
-  const bend = curve[index + 1] + curve[index - 1] - 2 * curve[index];
-  const shift = -slope / bend;
-  return { at: index + shift, cents: curve[index] + (slope * shift) / 2 };
+  const rise = curve[index] - curve[index - 1];
+  const fall = curve[index] - curve[index + 1];
+  const shift = (rise - fall) / (2 * (rise + fall));
+  return {
+    at: index + shift,
+    cents: curve[index] + ((rise - fall) * shift) / 4,
+  };
 }

@@ -3,8 +3,9 @@ import { centsFrom, shiftByCents } from '../../music/frequency';
 import type { ExerciseStep } from '../exercise/step';
 import { describeNote } from '../hearing/describeNote';
 import type { HeardNote } from '../hearing/heardNote';
-import { separateVibrato } from '../hearing/separateVibrato';
-import { findLanding, HELD_SECONDS } from '../hearing/steadiness';
+import { HELD_SECONDS } from '../hearing/kindOfSound';
+import { separateVibrato, shapeOf } from '../hearing/pitchShape';
+import { findLanding } from '../hearing/steadiness';
 import {
   BASE_HZ,
   frameSecondsOf,
@@ -29,7 +30,7 @@ export class Attempt {
 
   /** Keeps a stretch that has ended, if it was aimed at this note. */
   consider(stretch: Stretch): void {
-    if (this.landingOf(separateVibrato(stretch).centreLine)) {
+    if (this.landingOf(separateVibrato(stretch.cents).centreLine)) {
       this.tries.push(stretch);
     }
   }
@@ -37,7 +38,7 @@ export class Attempt {
   /** The end of the centre line, if it has stayed in the band for long enough. */
   holdIn(stretch: Stretch): number[] | null {
     const hold = takeRightWhile(
-      separateVibrato(stretch).centreLine,
+      separateVibrato(stretch.cents).centreLine,
       cents =>
         verdictOf(centsOff(this.step, cents), this.toleranceCents) === 'inTune',
     );
@@ -47,15 +48,14 @@ export class Attempt {
   /** The note's pitch is that of the hold, but its landing and time to settle go back to the first try. */
   describe(lastTry: Stretch, hold: number[], origin: number): HeardNote {
     const whole = joinStretches([...this.tries, lastTry]);
-    const shape = separateVibrato(whole);
+    const shape = shapeOf(whole);
     const centre = median(hold);
     const holdFrom = whole.cents.length - hold.length;
     const landing = this.landingOf(shape.centreLine) ?? {
       frame: holdFrom,
       cents: centre,
     };
-    return describeNote(whole, shape, origin, {
-      centre,
+    return describeNote(whole, { ...shape, centre }, origin, {
       landing: landing.cents,
       settleFrames: Math.max(0, holdFrom - landing.frame),
     });

@@ -1,6 +1,6 @@
 import type { PitchFrame } from '../../pitch/frame';
 import { NoteSplitter } from '../hearing/NoteSplitter';
-import { HELD_SECONDS } from '../hearing/steadiness';
+import { HELD_SECONDS } from '../hearing/kindOfSound';
 import type { TakeNote } from '../takes/take';
 import { exerciseNote, unplayedNote } from '../takes/takeNote';
 import { Attempt } from './Attempt';

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { PitchFrame } from '../../pitch/frame';
 import { describeNote } from '../hearing/describeNote';
 import { NoteSplitter } from '../hearing/NoteSplitter';
-import { separateVibrato } from '../hearing/separateVibrato';
+import { shapeOf } from '../hearing/pitchShape';
 import type { Stretch } from '../hearing/stretch';
 import { exerciseNote, unplayedNote } from '../takes/takeNote';
 import { beatOfEachStep } from './beatOfEachStep';
@@ -107,7 +107,7 @@ export class TempoRun implements Run {
         LAG_GAIN * (clamp(sound.start - beat, 0, MOST_LAG_SECONDS) - this.lag);
       onNote(
         exerciseNote(
-          describeNote(sound, separateVibrato(sound), origin),
+          describeNote(sound, shapeOf(sound), origin),
           index,
           steps[index],
         ),

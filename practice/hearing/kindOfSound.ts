@@ -1,0 +1,40 @@
+import { range } from 'es-toolkit';
+import type { PitchShape } from './pitchShape';
+import { findLanding } from './steadiness';
+import type { Stretch } from './stretch';
+
+/** A note is a pitch that is held for 300 ms, to the nearest frame. */
+export const HELD_SECONDS = 0.295;
+/** Further from the centre than this, the pitch is still on its way. */
+const HELD_CENTS = 40;
+/** Anything shorter is a scrape or the way to a note. */
+const QUICKEST_SECONDS = 0.075;
+const SLIDE_CENTS_PER_QUARTER = 10;
+
+export function kindOfSound(
+  { cents, seconds, heardShare }: Stretch,
+  { centre, centreLine }: PitchShape,
+): 'held' | 'quick' | 'noNote' {
+  const heardSeconds = heardShare * seconds;
+  const held = centreLine.filter(
+    pitch => Math.abs(pitch - centre) <= HELD_CENTS,
+  );
+  if ((heardSeconds * held.length) / centreLine.length < HELD_SECONDS) {
+    return heardSeconds < QUICKEST_SECONDS || isSlide(cents)
+      ? 'noNote'
+      : 'quick';
+  }
+  // A voice or a creak may stay near one pitch, but is never steady on it.
+  return isSlide(centreLine) || !findLanding(centreLine) ? 'noNote' : 'held';
+}
+
+/** A slide keeps moving one way, from each quarter of its length to the next. */
+function isSlide(curve: readonly number[]): boolean {
+  const pitches = range(4).map(
+    quarter => curve[Math.floor(((quarter + 0.5) * curve.length) / 4)],
+  );
+  const direction = Math.sign(pitches[3] - pitches[0]);
+  return range(3).every(
+    i => direction * (pitches[i + 1] - pitches[i]) > SLIDE_CENTS_PER_QUARTER,
+  );
+}
