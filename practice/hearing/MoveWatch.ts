@@ -11,6 +11,7 @@ const LONGEST_DOUBT_FRAMES = 20;
 const QUARTER_TONE_EVIDENCE = LONGEST_DOUBT_FRAMES * (50 - SLACK_CENTS);
 /** The first few frames alone are too poor a centre to hold on to. */
 const FEWEST_FRAMES = 8;
+const CREST_CENTS = 60;
 const OCTAVE_CENTS = 1200;
 
 /**
@@ -26,6 +27,7 @@ export class MoveWatch {
   private evidence = 0;
   /** 1 if the evidence is of a move up, and -1 if down. */
   private side = 1;
+  private lastDistance = 0;
   private total = 0;
   private count = 0;
 
@@ -40,7 +42,16 @@ export class MoveWatch {
       this.side = -this.side;
       this.endDoubt(index);
     }
-    this.evidence += evidenceOf(this.side * offset);
+    const distance = this.side * offset;
+    // A leap from the crest of a swing: the move begins with the leap, not with the crest.
+    if (
+      this.lastDistance < CREST_CENTS &&
+      distance > this.lastDistance + SLACK_CENTS
+    ) {
+      this.endDoubt(index);
+    }
+    this.lastDistance = distance;
+    this.evidence += evidenceOf(distance);
     const isDue = ++this.doubtFrames === LONGEST_DOUBT_FRAMES;
     if (this.evidence > (isDue ? QUARTER_TONE_EVIDENCE : ENOUGH_EVIDENCE)) {
       return true;
