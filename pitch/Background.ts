@@ -1,8 +1,8 @@
 /** A sound less periodic than this is taken for background. */
 const NOISE_BELOW = 0.4;
-/** The first frames of background are believed as they come. */
+/** Background is first measured once this many frames have been noise. */
 const FIRST_FRAMES = 10;
-/** After them it rises by at most 9 dB a second, so that a scratch is not learnt. */
+/** After that it rises by at most 9 dB a second, so that a scratch is not learnt. */
 const RISE = 0.02;
 const FALL = 0.1;
 /** −90 dBFS. Less is a microphone that has not started yet. */
@@ -25,7 +25,7 @@ export class Background {
       // The background can be no louder than what is not periodic.
       const excess = this.power - (1 - periodicity) * power;
       this.power -= FALL * Math.max(0, excess);
-    } else if (++this.framesHeard <= FIRST_FRAMES) {
+    } else if (++this.framesHeard === FIRST_FRAMES) {
       this.power = power;
     } else {
       const ceiling = 2 * Math.max(this.power, LEAST_POWER);

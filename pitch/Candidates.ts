@@ -4,10 +4,10 @@ import type { Streak } from './Streak';
 const LOWEST_PEAK = 0.15;
 const NO_PEAK: Readonly<Peak> = { lag: 0, height: 0 };
 
-/** Noise moves a peak by about what the highest one lacks, for a note at this pitch. */
-const EVEN_ODDS_HZ = 1000;
-const SLACK_PER_BRIGHTNESS = 0.06;
-const LEAST_SLACK = 0.0005;
+/** A note at this pitch gets as much slack as there is doubt about a peak's height. */
+const MIDDLE_HZ = 800;
+const DOUBT_PER_BRIGHTNESS = 0.025;
+const LEAST_SLACK = 0.0002;
 const MOST_SLACK = 0.25;
 /** A held note gets this many times the slack, and its rivals as many times less. */
 const LOYALTY = 2;
@@ -21,15 +21,35 @@ export class Candidates {
   /** Each is higher than all before it: no other peak could be chosen. */
   private readonly peaks: Peak[];
   private count = 0;
-  private brightness = 0;
   /** The height of the highest peak. */
   highest = 0;
 
-  constructor(private readonly rate: number, longestLag: number) {
-    this.peaks = Array.from({ length: longestLag }, () => ({ ...NO_PEAK }));
+  constructor(private readonly curve: Curve) {
+    this.peaks = Array.from({ length: curve.longestLag }, () => ({
+      ...NO_PEAK,
+    }));
   }
 
-  findIn(curve: Curve): void {
+  /** The period's peak, as the curve is now. It has no height if there are no peaks. */
+  choose(note: Streak): Readonly<Peak> {
+    this.findPeaks();
+    const held = this.heldBy(note);
+    const loyal = held !== NO_PEAK && this.isAsGood(held, LOYALTY);
+    for (let i = 0; i < this.count; i++) {
+      const peak = this.peaks[i];
+      if (
+        loyal
+          ? peak === held || this.isAsGood(peak, 1 / LOYALTY)
+          : this.isAsGood(peak, 1)
+      ) {
+        return peak;
+      }
+    }
+    return NO_PEAK;
+  }
+
+  private findPeaks(): void {
+    const { curve } = this;
     const { values, longestLag } = curve;
     // No peak is narrower than the one at lag 0, so none hides more between samples.
     const hidden = 1 - curve.at(0.5);
@@ -61,28 +81,9 @@ export class Candidates {
     }
     this.count = count;
     this.highest = highest;
-    this.brightness = curve.brightness;
   }
 
-  /** The period's peak, which has no height if the curve had no peaks. */
-  choose(note: Streak): Readonly<Peak> {
-    const held = this.heldBy(note);
-    const loyal = held !== NO_PEAK && this.isAsGood(held, LOYALTY);
-    for (let i = 0; i < this.count; i++) {
-      const peak = this.peaks[i];
-      if (
-        loyal
-          ? peak === held || this.isAsGood(peak, 1 / LOYALTY)
-          : this.isAsGood(peak, 1)
-      ) {
-        return peak;
-      }
-    }
-    return NO_PEAK;
-  }
-
-  /** The peak of a note that has been sounding for a while. */
-  heldBy(note: Streak): Readonly<Peak> {
+  private heldBy(note: Streak): Readonly<Peak> {
     for (let i = 0; i < this.count; i++) {
       if (note.holds(this.peaks[i].lag)) {
         return this.peaks[i];
@@ -98,10 +99,9 @@ export class Candidates {
    * since bow noise and ringing open strings lie below high notes.
    */
   private isAsGood({ lag, height }: Readonly<Peak>, leniency: number): boolean {
-    const slack =
-      (1 - this.highest) * Math.sqrt(this.rate / lag / EVEN_ODDS_HZ) +
-      SLACK_PER_BRIGHTNESS * this.brightness +
-      LEAST_SLACK;
+    const { brightness, rate } = this.curve;
+    const doubt = 1 - this.highest + DOUBT_PER_BRIGHTNESS * brightness;
+    const slack = LEAST_SLACK + doubt * Math.sqrt(rate / lag / MIDDLE_HZ);
     return this.highest - height <= Math.min(leniency * slack, MOST_SLACK);
   }
 }

@@ -22,7 +22,7 @@ export class Correlator {
   readonly recent: Curve;
   /** About the last 35 ms. */
   readonly lasting: Curve;
-  /** The mean square of the newest block. */
+  /** The mean square of the last two blocks. One alone would ripple on a low note. */
   power = 0;
   /** The newest block is unlike those before it. */
   hasChanged = false;
@@ -31,10 +31,9 @@ export class Correlator {
   private readonly lastingEnergies: Float64Array;
 
   constructor(private readonly band: Band, lowestHz: number) {
-    const longestLag = Math.ceil(band.rate / lowestHz);
-    this.newest = new Curve(longestLag);
-    this.recent = new Curve(longestLag);
-    this.lasting = new Curve(longestLag);
+    this.newest = new Curve(band.rate, lowestHz);
+    this.recent = new Curve(band.rate, lowestHz);
+    this.lasting = new Curve(band.rate, lowestHz);
     const lags = this.lasting.values.length;
     this.products = new Float64Array(
       Math.ceil(lags / LAGS_PER_PASS) * LAGS_PER_PASS,
@@ -46,8 +45,9 @@ export class Correlator {
   /** Takes in the band's newest block. */
   update(): void {
     const { samples, blockSize } = this.band;
+    const energyBefore = this.products[0];
     correlate(samples, samples.length - blockSize, this.products);
-    this.power = this.products[0] / blockSize;
+    this.power = (energyBefore + this.products[0]) / (2 * blockSize);
     this.weigh(MEMORY);
   }
 

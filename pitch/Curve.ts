@@ -1,5 +1,5 @@
 /** How many lags on each side an interpolated value draws on. */
-export const REACH = 8;
+const REACH = 9;
 const STEPS_PER_LAG = 32;
 
 /** A Hann-windowed sinc for each step between two whole lags. */
@@ -24,11 +24,13 @@ export interface Peak {
  * normalised square difference function of McLeod and Wyvill.
  */
 export class Curve {
+  /** Peaks can be measured up to here. */
+  readonly longestLag: number;
   readonly values: Float64Array;
 
-  /** Peaks can be measured up to `longestLag`. */
-  constructor(readonly longestLag: number) {
-    this.values = new Float64Array(longestLag + REACH + 2);
+  constructor(readonly rate: number, lowestHz: number) {
+    this.longestLag = Math.ceil(rate / lowestHz);
+    this.values = new Float64Array(this.longestLag + REACH + 1);
   }
 
   /** Near 0 for a dull sound. A bright one has narrow peaks, which any unsteadiness lowers. */

@@ -14,7 +14,7 @@ const LOW_PASS: readonly Section[] = [
 ];
 const LOW_PASS_HZ = 4400;
 /** Above this share of the working rate, a curve cannot be interpolated. */
-const WIDEST_BAND = 0.4;
+const WIDEST_BAND = 0.39;
 
 /** Removes hum and rumble. A low note is carried by its upper partials anyway. */
 const HIGH_PASS: Section = { pole: 1, q: Math.SQRT1_2, zero: 0 };

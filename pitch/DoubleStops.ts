@@ -2,70 +2,77 @@ import { Candidates } from './Candidates';
 import { Correlator } from './Correlator';
 import type { Curve, Peak } from './Curve';
 import type { Band } from './Decimator';
-import { Streak } from './Streak';
-import { isTwoStrings } from './twoStrings';
+import { SAME_NOTE, Streak } from './Streak';
+import { BOTH_STRINGS, StringPairs } from './StringPairs';
 
 /** Open G and D at A=415 repeat together at 92 Hz. */
 const LOWEST_COMMON_HZ = 90;
 const LEAST_HEIGHT = 0.8;
+/** −54 dBFS. Anything fainter is open strings ringing on by themselves. */
+const LEAST_LEVEL = 0.002;
 /** Long lags are costly, and only a message depends on them. */
 const FRAMES_PER_LOW_LOOK = 5;
 
 /** A doubtful frame is taken for what the frames before it were. */
-const LENIENCY_AFTER_TWO_STRINGS = 2;
-const LENIENCY_AFTER_ONE_NOTE = 0.3;
+const SUSPICION_AFTER_TWO_STRINGS = 2;
+const SUSPICION_AFTER_ONE_NOTE = 0.3;
 
-/** Recognises two strings from frame to frame. Ask one of its questions each frame. */
+/** Recognises two strings from frame to frame. Each frame, call one of its methods. */
 export class DoubleStops {
-  private readonly streak = new Streak(0.04, 5);
-  private readonly correlator: Correlator;
-  private readonly candidates: Candidates;
+  sounding = false;
+  private readonly commonPeriod = new Streak(SAME_NOTE);
+  private readonly pairs: StringPairs;
+  private readonly low: Correlator;
+  private readonly lowCandidates: Candidates;
   private unclearFrames = 0;
-  private foundLow = false;
 
-  constructor(band: Band) {
-    this.correlator = new Correlator(band, LOWEST_COMMON_HZ);
-    this.candidates = new Candidates(
-      band.rate,
-      this.correlator.lasting.longestLag,
-    );
+  constructor(band: Band, private readonly note: Streak) {
+    this.pairs = new StringPairs(band.samples);
+    this.low = new Correlator(band, LOWEST_COMMON_HZ);
+    this.lowCandidates = new Candidates(this.low.newest);
   }
 
-  /** Whether a clear peak comes from two strings. */
-  explains(curve: Curve, peak: Readonly<Peak>, isHeldNote: boolean): boolean {
+  /** Returns the period being played: the stronger string's, if another is faint beside it. */
+  hearClear(curve: Curve, peak: Readonly<Peak>): number | null {
     this.unclearFrames = 0;
-    this.foundLow = this.judge(curve, peak, isHeldNote);
-    return this.foundLow;
+    return this.judge(curve, peak);
   }
 
-  /** Whether a sound with no clear peak is two strings whose common period is below the range. */
-  soundsBelowRange(): boolean {
-    const { correlator, candidates } = this;
-    if (++this.unclearFrames % FRAMES_PER_LOW_LOOK === 0) {
-      correlator.update();
-      if (this.unclearFrames === FRAMES_PER_LOW_LOOK) {
-        correlator.startOver();
+  /** A sound with no clear peak may be two strings whose common period is below the range. */
+  hearUnclear(level: number): void {
+    if (level < LEAST_LEVEL) {
+      this.hearNeither();
+    } else if (++this.unclearFrames % FRAMES_PER_LOW_LOOK === 0) {
+      this.low.update();
+      const peak = this.lowCandidates.choose(this.commonPeriod);
+      if (peak.height > LEAST_HEIGHT) {
+        this.judge(this.low.newest, peak);
+      } else {
+        this.hearNeither();
       }
-      candidates.findIn(correlator.recent);
-      const peak = candidates.choose(this.streak);
-      this.foundLow =
-        peak.height > LEAST_HEIGHT &&
-        this.judge(correlator.recent, peak, false);
     }
-    return this.foundLow;
   }
 
-  private judge(
-    curve: Curve,
-    peak: Readonly<Peak>,
-    isHeldNote: boolean,
-  ): boolean {
-    let leniency = isHeldNote ? LENIENCY_AFTER_ONE_NOTE : 1;
-    if (this.streak.lengthAt(peak.lag) > 0) {
-      leniency = LENIENCY_AFTER_TWO_STRINGS;
+  private judge(curve: Curve, peak: Readonly<Peak>): number | null {
+    const partial = this.pairs.playedPartial(
+      curve,
+      peak,
+      this.suspicionAt(peak.lag),
+    );
+    this.commonPeriod.follow(partial === 1 ? null : peak.lag);
+    this.sounding = partial === BOTH_STRINGS;
+    return this.sounding ? null : peak.lag / partial;
+  }
+
+  private hearNeither(): void {
+    this.commonPeriod.follow(null);
+    this.sounding = false;
+  }
+
+  private suspicionAt(period: number): number {
+    if (this.commonPeriod.lengthAt(period) > 0) {
+      return SUSPICION_AFTER_TWO_STRINGS;
     }
-    const found = isTwoStrings(curve, peak, leniency);
-    this.streak.follow(found ? peak.lag : null);
-    return found;
+    return this.note.holds(period) ? SUSPICION_AFTER_ONE_NOTE : 1;
   }
 }

@@ -1,24 +1,27 @@
 /** The frames after which a period counts as held. */
 const HELD_FRAMES = 4;
 
+interface Tolerance {
+  /** The share by which the period may move from frame to frame. */
+  drift: number;
+  /** How many frames without a period the streak outlasts. */
+  gapFrames: number;
+}
+
+/** Allows for vibrato and a bow change, but not for a semitone. */
+export const SAME_NOTE: Tolerance = { drift: 0.04, gapFrames: 5 };
+
 /** Counts the frames in a row that found about the same period. */
 export class Streak {
   private period = 0;
   private length = 0;
   private misses = 0;
 
-  /**
-   * @param drift The share by which the period may move from frame to frame.
-   * @param patience How many frames without a period the streak outlasts.
-   */
-  constructor(
-    private readonly drift: number,
-    private readonly patience: number,
-  ) {}
+  constructor(private readonly tolerance: Tolerance) {}
 
   /** How many frames a period would follow on from. */
   lengthAt(period: number): number {
-    return Math.abs(period - this.period) < this.drift * this.period
+    return Math.abs(period - this.period) < this.tolerance.drift * this.period
       ? this.length
       : 0;
   }
@@ -33,7 +36,7 @@ export class Streak {
       this.length = this.lengthAt(period) + 1;
       this.period = period;
       this.misses = 0;
-    } else if (++this.misses > this.patience) {
+    } else if (++this.misses > this.tolerance.gapFrames) {
       this.length = 0;
     }
   }

@@ -1,7 +1,7 @@
 import type { Curve, Peak } from './Curve';
 
 /** Only from here up is there room for noise below the note. */
-export const BOW_NOISE_BELOW_HZ = 700;
+const HIGH_NOTE_HZ = 700;
 /** Beyond this share, the low sound is the main thing. */
 const MOST_EXCUSED = 0.5;
 
@@ -15,6 +15,9 @@ export function heightAboveBowNoise(
   curve: Curve,
   { lag, height }: Readonly<Peak>,
 ): number {
+  if (curve.rate / lag < HIGH_NOTE_HZ) {
+    return height;
+  }
   const share = Math.min(MOST_EXCUSED, meanAround(0, curve, lag));
   const underPeak = meanAround(lag, curve, lag);
   return Math.max(height, (height - underPeak) / (1 - share));

@@ -1,5 +1,5 @@
 /** `products` is filled in runs of this many lags. */
-export const LAGS_PER_PASS = 10;
+export const LAGS_PER_PASS = 15;
 
 /**
  * Sets `products[lag]` to the sum of `samples[i] * samples[i - lag]`, for every
@@ -26,6 +26,11 @@ export function correlate(
     let sum7 = 0;
     let sum8 = 0;
     let sum9 = 0;
+    let sum10 = 0;
+    let sum11 = 0;
+    let sum12 = 0;
+    let sum13 = 0;
+    let sum14 = 0;
     let past1 = samples[start - lag - 1];
     let past2 = samples[start - lag - 2];
     let past3 = samples[start - lag - 3];
@@ -35,6 +40,11 @@ export function correlate(
     let past7 = samples[start - lag - 7];
     let past8 = samples[start - lag - 8];
     let past9 = samples[start - lag - 9];
+    let past10 = samples[start - lag - 10];
+    let past11 = samples[start - lag - 11];
+    let past12 = samples[start - lag - 12];
+    let past13 = samples[start - lag - 13];
+    let past14 = samples[start - lag - 14];
     for (let i = start; i < end; i++) {
       const a = samples[i];
       const past0 = samples[i - lag];
@@ -48,6 +58,16 @@ export function correlate(
       sum7 += a * past7;
       sum8 += a * past8;
       sum9 += a * past9;
+      sum10 += a * past10;
+      sum11 += a * past11;
+      sum12 += a * past12;
+      sum13 += a * past13;
+      sum14 += a * past14;
+      past14 = past13;
+      past13 = past12;
+      past12 = past11;
+      past11 = past10;
+      past10 = past9;
       past9 = past8;
       past8 = past7;
       past7 = past6;
@@ -68,5 +88,10 @@ export function correlate(
     products[lag + 7] = sum7;
     products[lag + 8] = sum8;
     products[lag + 9] = sum9;
+    products[lag + 10] = sum10;
+    products[lag + 11] = sum11;
+    products[lag + 12] = sum12;
+    products[lag + 13] = sum13;
+    products[lag + 14] = sum14;
   }
 }

@@ -1,0 +1,94 @@
+import type { Curve, Peak } from './Curve';
+import { Partials } from './Partials';
+
+/**
+ * Two strings at these intervals look like two partials of a note nobody plays.
+ * Such a note would also have the partials `between`, which neither string has.
+ */
+const INTERVALS = [
+  { lower: 2, upper: 3, between: [1, 5, 7] }, // fifth
+  { lower: 3, upper: 4, between: [1, 2, 5] }, // fourth
+  { lower: 3, upper: 5, between: [1, 2, 4] }, // major sixth
+  { lower: 4, upper: 5, between: [1, 2, 3] }, // major third
+  { lower: 5, upper: 6, between: [1, 2, 3] }, // minor third
+  { lower: 5, upper: 8, between: [1, 2, 3] }, // minor sixth
+];
+/** Double stops end at about E7. Higher pairs are the partials of one note. */
+const HIGHEST_STRING_HZ = 2750;
+
+/** Shares of the sound's energy. */
+const MOST_LEFT_OVER = 0.05;
+const FAINTEST_PARTIAL = 0.0002;
+const FAINTEST_STRING = 0.06;
+/** How much of the noise can pass for partials. */
+const PARTIALS_PER_NOISE = 0.08;
+
+export const BOTH_STRINGS = 0;
+
+/** Tells a note's period from one that two strings merely have in common. */
+export class StringPairs {
+  private readonly partials: Partials;
+
+  constructor(samples: Float64Array) {
+    this.partials = new Partials(samples);
+  }
+
+  /**
+   * Which partial of the peak's pitch is being played: 1 for a plain note, a
+   * higher one for a string with another faint beside it, or `BOTH_STRINGS`.
+   * A missing fundamental alone says nothing, since a phone hardly hears the G
+   * string's. The higher `suspicion`, the more a note must show to be believed.
+   */
+  playedPartial(curve: Curve, peak: Readonly<Peak>, suspicion: number): number {
+    const { lag, height } = peak;
+    for (const { lower, upper, between } of INTERVALS) {
+      if ((upper * curve.rate) / lag > HIGHEST_STRING_HZ) {
+        break;
+      }
+      const lowerShare = shareOfEvery(lower, curve, peak);
+      const upperShare = shareOfEvery(upper, curve, peak);
+      const leftOver = height - lowerShare - upperShare;
+      if (leftOver > MOST_LEFT_OVER) {
+        continue;
+      }
+      const countedTwice = shareOfEvery(lower * upper, curve, peak);
+      if (
+        leftOver + countedTwice > MOST_LEFT_OVER ||
+        this.hasPartials(between, peak, suspicion)
+      ) {
+        continue;
+      }
+      if (Math.min(lowerShare, upperShare) - countedTwice > FAINTEST_STRING) {
+        return BOTH_STRINGS;
+      }
+      return lowerShare > upperShare ? lower : upper;
+    }
+    return 1;
+  }
+
+  private hasPartials(
+    numbers: readonly number[],
+    { lag, height }: Readonly<Peak>,
+    suspicion: number,
+  ): boolean {
+    let needed =
+      suspicion * (FAINTEST_PARTIAL + PARTIALS_PER_NOISE * (1 - height));
+    for (let i = 0; i < numbers.length && needed > 0; i++) {
+      needed -= this.partials.shareAt(lag / numbers[i]);
+    }
+    return needed <= 0;
+  }
+}
+
+/**
+ * The share of the energy in every nth partial. It is the curve's mean at n
+ * even steps through the period, where all other partials cancel. The second
+ * half of the period mirrors the first.
+ */
+function shareOfEvery(n: number, curve: Curve, peak: Readonly<Peak>): number {
+  let total = peak.height;
+  for (let step = 1; 2 * step <= n; step++) {
+    total += (2 * step === n ? 1 : 2) * curve.at((step * peak.lag) / n);
+  }
+  return total / n;
+}
