@@ -1,6 +1,7 @@
 import type { PitchFrame } from '../../pitch/frame';
 import { FrameLog } from './FrameLog';
 import { isNewStroke, STROKE_REACH } from './isNewStroke';
+import { HELD_SECONDS } from './kindOfSound';
 import { MoveWatch } from './MoveWatch';
 import type { Stretch } from './stretch';
 
@@ -8,6 +9,7 @@ import type { Stretch } from './stretch';
 export const SILENCE_SECONDS = 0.15;
 /** An earlier dip is more often a rough attack, and a cut there could lose a held note. */
 const FIRST_STROKE_FRAME = 33;
+const NEARLY_HELD_FRAMES = 28;
 
 /** Cuts frames into stretches: at a silence, a lasting move of the centre or a new bow stroke. */
 export class NoteSplitter {
@@ -56,6 +58,13 @@ export class NoteSplitter {
       from--;
     }
     return log.stretchAround(this.watch.centre, from, this.watch.doubtFrom);
+  }
+
+  /** The same, once it is long enough for a note. Until then it costs next to nothing. */
+  held(since: number): Stretch | null {
+    const stretch =
+      this.log.length >= NEARLY_HELD_FRAMES ? this.sounding(since) : null;
+    return stretch && stretch.seconds >= HELD_SECONDS ? stretch : null;
   }
 
   /** Ends the stretch that still sounds. */

@@ -2,7 +2,7 @@ import { shiftByCents } from '../../music/frequency';
 import type { PitchFrame } from '../../pitch/frame';
 import { describeNote } from './describeNote';
 import type { HeardNote } from './heardNote';
-import { HELD_SECONDS, kindOfSound } from './kindOfSound';
+import { BACKGROUND_SHARE, kindOfSound } from './kindOfSound';
 import { NoteSplitter } from './NoteSplitter';
 import { shapeOf } from './pitchShape';
 import { BASE_HZ, type Stretch } from './stretch';
@@ -11,8 +11,7 @@ export type { HeardNote };
 
 /** How far back `steadyHz` looks, which bounds its cost. */
 const RECENT_SECONDS = 1;
-/** Soon after a note, a sound 24 dB softer is a ringing string or the next room. */
-const BACKGROUND_SHARE = 1 / 16;
+/** After this long, the player may be playing much more softly. */
 const BACKGROUND_SECONDS = 2;
 
 /** Turns frames into held notes, and counts those too quick to judge. */
@@ -30,8 +29,8 @@ export class NoteTracker {
 
   /** The centre of the note now sounding, once it has been held. */
   steadyHz(): number | null {
-    const stretch = this.splitter.sounding(this.splitter.now - RECENT_SECONDS);
-    if (!stretch || stretch.seconds < HELD_SECONDS) {
+    const stretch = this.splitter.held(this.splitter.now - RECENT_SECONDS);
+    if (!stretch) {
       return null;
     }
     const shape = shapeOf(stretch);

@@ -33,8 +33,10 @@ export function isNewStroke(log: FrameLog, index: number): boolean {
 }
 
 function isPlayedAgain(log: FrameLog, index: number): boolean {
+  const attack = index + ATTACK_FRAMES;
   return (
-    log.levels[index + ATTACK_FRAMES] > ATTACK_GAIN * log.levels[index] &&
+    log.levels[attack] > ATTACK_GAIN * log.levels[index] &&
+    !Number.isNaN(log.cents[attack]) &&
     peakLevel(log, index - DIP_REACH, index) <
       DIED_AWAY * peakLevel(log, 0, index)
   );

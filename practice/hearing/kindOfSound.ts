@@ -5,6 +5,8 @@ import type { Stretch } from './stretch';
 
 /** A note is a pitch that is held for 300 ms, to the nearest frame. */
 export const HELD_SECONDS = 0.295;
+/** A sound 24 dB softer than the note before it is a ringing string or the next room. */
+export const BACKGROUND_SHARE = 1 / 16;
 /** Further from the centre than this, the pitch is still on its way. */
 const HELD_CENTS = 40;
 /** Anything shorter is a scrape or the way to a note. */

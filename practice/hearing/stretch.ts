@@ -19,6 +19,10 @@ export function frameSecondsOf({ seconds, cents }: Stretch): number {
   return seconds / cents.length;
 }
 
+export function endOf({ start, seconds }: Stretch): number {
+  return start + seconds;
+}
+
 /** What sounded between two times, which may be nothing. */
 export function partOf(stretch: Stretch, from: number, to: number): Stretch {
   const { start, cents, levels } = stretch;

@@ -1,6 +1,5 @@
 import type { PitchFrame } from '../../pitch/frame';
 import { NoteSplitter } from '../hearing/NoteSplitter';
-import { HELD_SECONDS } from '../hearing/kindOfSound';
 import type { TakeNote } from '../takes/take';
 import { exerciseNote, unplayedNote } from '../takes/takeNote';
 import { Attempt } from './Attempt';
@@ -69,12 +68,8 @@ export class OwnPaceRun implements Run {
 
   private look(): void {
     const { splitter, attempt, position } = this;
-    const recent = splitter.sounding(splitter.now - REPEAT_SECONDS);
-    if (
-      !recent ||
-      recent.seconds < HELD_SECONDS ||
-      recent.start < this.passedAt
-    ) {
+    const recent = splitter.held(splitter.now - REPEAT_SECONDS);
+    if (!recent || recent.start < this.passedAt) {
       return;
     }
     const hold = attempt.holdIn(recent);

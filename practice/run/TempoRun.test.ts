@@ -172,6 +172,20 @@ test('a repeated pitch rests to the bar line', () => {
   ]);
 });
 
+test('the next round may begin much more softly, on the same pitch', () => {
+  const frames = fromFirstBeat([440, 1], [null, 3], [440, 1, 0.02], [null, 1]);
+  expect(outcomesOf(play([69, 69], 60, frames).notes)).toBe('played played');
+});
+
+test('an early note keeps its landing', () => {
+  const early = fingered(hzOf(71), { landingCents: -20 });
+  const frames = fromFirstBeat([440, 2.5], [early, 3.5], [null, 1]);
+  expect(play([69, 71], 20, frames).notes[1]).toMatchObject({
+    cents: 0,
+    landingCents: -20,
+  });
+});
+
 test('nothing is judged until the beat is placed, and it can be placed again', () => {
   const onNote = jest.fn();
   const run = new TempoRun({ steps: stepsOf(69), bpm: 120, onNote });

@@ -3,7 +3,7 @@ import type { PitchFrame } from '../../pitch/frame';
 import { describeNote } from '../hearing/describeNote';
 import { NoteSplitter } from '../hearing/NoteSplitter';
 import { shapeOf } from '../hearing/pitchShape';
-import type { Stretch } from '../hearing/stretch';
+import { endOf, type Stretch } from '../hearing/stretch';
 import { exerciseNote, unplayedNote } from '../takes/takeNote';
 import { beatOfEachStep } from './beatOfEachStep';
 import type { Run, RunOptions } from './Run';
@@ -82,14 +82,12 @@ export class TempoRun implements Run {
 
   private soundOfNextBeat(): Stretch | null {
     const from = this.timeOf(this.judged) + this.lag;
-    this.ended = this.ended.filter(
-      ({ start, seconds }) => start + seconds > from,
-    );
+    this.ended = this.ended.filter(stretch => endOf(stretch) > from);
     return soundOfBeat(
       { from, to: from + this.beatSeconds },
       {
         ended: this.ended,
-        sounding: this.splitter.sounding(from - 2 * LEEWAY_SECONDS),
+        sounding: this.splitter.sounding(from - this.beatSeconds),
         previous: this.previous,
       },
     );

@@ -1,5 +1,6 @@
-import { maxBy, mean, median, sumBy } from 'es-toolkit';
-import { joinStretches, partOf, type Stretch } from '../hearing/stretch';
+import { maxBy, median, sumBy } from 'es-toolkit';
+import { BACKGROUND_SHARE } from '../hearing/kindOfSound';
+import { endOf, joinStretches, partOf, type Stretch } from '../hearing/stretch';
 
 /** How far a note may reach outside its beat. */
 export const LEEWAY_SECONDS = 0.12;
@@ -7,7 +8,7 @@ export const LEEWAY_SECONDS = 0.12;
 const SHORTEST_SECONDS = 0.1;
 const SAME_NOTE_CENTS = 50;
 /** A string left to ring soon falls below this share of its bowed level. */
-const RINGING_LEVEL = 0.4;
+const RINGING_SHARE = 0.4;
 
 /** A beat as it reaches the microphone. */
 interface Beat {
@@ -27,20 +28,10 @@ export function soundOfBeat(
   beat: Beat,
   { ended, sounding, previous }: Heard,
 ): Stretch | null {
-  const beatSeconds = beat.to - beat.from;
-  const parts = [...ended, ...(sounding ? [sounding] : [])]
-    .filter(stretch => {
-      const length =
-        stretch === sounding
-          ? beatSeconds
-          : Math.min(stretch.seconds, beatSeconds);
-      return (
-        partOf(stretch, beat.from, beat.to).seconds >=
-        Math.max(SHORTEST_SECONDS, length / 2)
-      );
-    })
-    .map(stretch => trimToBeat(stretch, beat))
-    .filter(part => !(previous && isRinging(part, previous)));
+  const parts = (sounding ? [...ended, sounding] : ended)
+    .filter(stretch => belongsTo(beat, stretch, stretch === sounding))
+    .filter(stretch => !(previous && isAfterSound(beat, stretch, previous)))
+    .map(stretch => trimTo(beat, stretch, previous));
   const notes = parts.map(part =>
     parts.filter(other => isSameNote(part, other)),
   );
@@ -48,23 +39,44 @@ export function soundOfBeat(
   return longest ? joinStretches(longest) : null;
 }
 
+/** It lies mostly in the beat, or fills most of it. One that still sounds may be the next note, come early. */
+function belongsTo(
+  { from, to }: Beat,
+  stretch: Stretch,
+  stillSounds: boolean,
+): boolean {
+  const { seconds, heardShare } = partOf(stretch, from, to);
+  const whole = Math.min(stillSounds ? Infinity : stretch.seconds, to - from);
+  return seconds >= whole / 2 && heardShare * seconds >= SHORTEST_SECONDS;
+}
+
+/** The last note left to ring, or something far softer than it. */
+function isAfterSound(
+  { from, to }: Beat,
+  stretch: Stretch,
+  previous: Stretch,
+): boolean {
+  const isHeldOver =
+    stretch.start < from - LEEWAY_SECONDS && isSameNote(stretch, previous);
+  const share =
+    median(partOf(stretch, from, to).levels) / median(previous.levels);
+  return share < (isHeldOver ? RINGING_SHARE : BACKGROUND_SHARE);
+}
+
 /** A note keeps its own start and end, unless it is held over from another beat or into one. */
-function trimToBeat(stretch: Stretch, { from, to }: Beat): Stretch {
-  const end = stretch.start + stretch.seconds;
-  return partOf(
-    stretch,
-    stretch.start < from - LEEWAY_SECONDS ? from : stretch.start,
-    end >= to + LEEWAY_SECONDS ? to : end,
+function trimTo(
+  { from, to }: Beat,
+  stretch: Stretch,
+  previous: Stretch | null,
+): Stretch {
+  const earliest = Math.max(
+    from - (to - from) / 2,
+    previous ? endOf(previous) : -Infinity,
   );
+  const end = endOf(stretch);
+  return partOf(stretch, earliest, end >= to + LEEWAY_SECONDS ? to : end);
 }
 
 function isSameNote(one: Stretch, other: Stretch): boolean {
   return Math.abs(median(one.cents) - median(other.cents)) < SAME_NOTE_CENTS;
-}
-
-function isRinging(part: Stretch, previous: Stretch): boolean {
-  return (
-    isSameNote(part, previous) &&
-    median(part.levels) < RINGING_LEVEL * mean(previous.levels)
-  );
 }
