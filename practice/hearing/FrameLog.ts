@@ -8,6 +8,9 @@ const CAPACITY = 2 ** 14;
 
 /** No vibrato reaches this far from its centre. */
 export const STRAY_CENTS = 130;
+export const OCTAVE_CENTS = 1200;
+/** At either end of a note, a frame further off than this is its neighbour's. */
+const EDGE_CENTS = 75;
 /** A start 30 dB under the note's peak is the last stroke still ringing. */
 const FAINT_SHARE = 1 / 32;
 
@@ -46,37 +49,58 @@ export class FrameLog {
 
   /** Copies out the frames that lie around `centre`. Null when fewer than two do. */
   stretchAround(centre: number, from: number, to: number): Stretch | null {
+    const faint = FAINT_SHARE * this.peakLevel(from, to - 1);
+    const isNear = (index: number) =>
+      Math.abs(this.cents[index] - centre) < EDGE_CENTS;
+    let first = from;
+    let last = to - 1;
+    while (first < last && !(isNear(first) && this.levels[first] >= faint)) {
+      first++;
+    }
+    while (first < last && !isNear(last)) {
+      last--;
+    }
+    return first < last ? this.copy(centre, first, last) : null;
+  }
+
+  /** Of frames with a pitch, so that a click is no peak. */
+  peakLevel(first: number, last: number): number {
+    const { levels, cents } = this;
+    let peak = 0;
+    for (let i = first; i <= last; i++) {
+      if (levels[i] > peak && !Number.isNaN(cents[i])) {
+        peak = levels[i];
+      }
+    }
+    return peak;
+  }
+
+  private copy(centre: number, first: number, last: number): Stretch {
     const cents: number[] = [];
     const levels: number[] = [];
-    let first = to;
-    let last = from;
     let heard = 0;
     let totalClarity = 0;
-    const faint = FAINT_SHARE * Math.max(...this.levels.subarray(from, to));
-    for (let i = from; i < to; i++) {
-      const belongs =
-        Math.abs(this.cents[i] - centre) < STRAY_CENTS &&
-        (heard > 0 || this.levels[i] >= faint);
-      cents[i - from] = belongs ? this.cents[i] : NaN;
-      levels[i - from] = this.levels[i];
+    for (let i = first; i <= last; i++) {
+      // A slip of an octave, too brief to end the note, still tells its pitch.
+      const slip =
+        OCTAVE_CENTS * Math.round((this.cents[i] - centre) / OCTAVE_CENTS);
+      const pitch = this.cents[i] - slip;
+      const belongs = Math.abs(pitch - centre) < STRAY_CENTS;
+      cents[i - first] = belongs ? pitch : NaN;
+      levels[i - first] = this.levels[i];
       if (belongs) {
-        first = heard === 0 ? i : first;
-        last = i;
         heard++;
         totalClarity += this.clarities[i];
       }
-    }
-    if (heard < 2) {
-      return null;
     }
     const span = this.times[last] - this.times[first];
     return {
       start: this.times[first],
       seconds: span + span / (last - first),
-      cents: fillGaps(cents.slice(first - from, last + 1 - from)),
-      levels: levels.slice(first - from, last + 1 - from),
+      cents: fillGaps(cents),
+      levels,
       clarity: totalClarity / heard,
-      heardShare: heard / (last + 1 - first),
+      heardShare: heard / cents.length,
     };
   }
 }

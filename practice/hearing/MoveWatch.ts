@@ -1,4 +1,4 @@
-import { STRAY_CENTS } from './FrameLog';
+import { OCTAVE_CENTS, STRAY_CENTS } from './FrameLog';
 
 /** Pitch this near the centre is no evidence of a move. */
 const SLACK_CENTS = 40;
@@ -12,7 +12,6 @@ const QUARTER_TONE_EVIDENCE = LONGEST_DOUBT_FRAMES * (50 - SLACK_CENTS);
 /** The first few frames alone are too poor a centre to hold on to. */
 const FEWEST_FRAMES = 8;
 const CREST_CENTS = 60;
-const OCTAVE_CENTS = 1200;
 
 /**
  * Tells a lasting move of a note's centre from vibrato and stray frames, with a

@@ -37,8 +37,8 @@ function isPlayedAgain(log: FrameLog, index: number): boolean {
   return (
     log.levels[attack] > ATTACK_GAIN * log.levels[index] &&
     !Number.isNaN(log.cents[attack]) &&
-    peakLevel(log, index - DIP_REACH, index) <
-      DIED_AWAY * peakLevel(log, 0, index)
+    log.peakLevel(index - DIP_REACH, index) <
+      DIED_AWAY * log.peakLevel(0, index)
   );
 }
 
@@ -55,8 +55,8 @@ function isBowChange(log: FrameLog, dip: number): boolean {
       return false;
     }
   }
-  const before = peakLevel(log, dip - STROKE_REACH, dip);
-  const after = peakLevel(log, dip, dip + STROKE_REACH);
+  const before = log.peakLevel(dip - STROKE_REACH, dip);
+  const after = log.peakLevel(dip, dip + STROKE_REACH);
   return (
     Math.min(before, after) > SHALLOWEST_DIP * bottom &&
     decibels(before, bottom) > fallNeeded(log, dip)
@@ -80,21 +80,6 @@ function fallNeeded({ levels, cents }: FrameLog, dip: number): number {
     FLUTTER_WEIGHT * flutter -
     KINK_WEIGHT * Math.log(kinkOver(BOTTOM) / kinkOver(SURROUNDINGS))
   );
-}
-
-/** Of frames with a pitch, so that a click is no peak. */
-function peakLevel(
-  { levels, cents }: FrameLog,
-  first: number,
-  last: number,
-): number {
-  let peak = 0;
-  for (let i = first; i <= last; i++) {
-    if (levels[i] > peak && !Number.isNaN(cents[i])) {
-      peak = levels[i];
-    }
-  }
-  return peak;
 }
 
 function kinkAt(cents: Float64Array, index: number): number {

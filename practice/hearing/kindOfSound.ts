@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 import type { PitchShape } from './pitchShape';
-import { findLanding } from './steadiness';
 import type { Stretch } from './stretch';
 
 /** A note is a pitch that is held for 300 ms, to the nearest frame. */
@@ -11,7 +10,10 @@ export const BACKGROUND_SHARE = 1 / 16;
 const HELD_CENTS = 40;
 /** Anything shorter is a scrape or the way to a note. */
 const QUICKEST_SECONDS = 0.075;
-const SLIDE_CENTS_PER_QUARTER = 10;
+/** A pitch that moves less far or less fast than this only drifts. */
+const SLIDE_CENTS = 40;
+const SLIDE_CENTS_PER_FRAME = 0.5;
+const RESTLESS_CENTS_PER_FRAME = 4;
 
 export function kindOfSound(
   { cents, seconds, heardShare }: Stretch,
@@ -26,8 +28,18 @@ export function kindOfSound(
       ? 'noNote'
       : 'quick';
   }
-  // A voice or a creak may stay near one pitch, but is never steady on it.
-  return isSlide(centreLine) || !findLanding(centreLine) ? 'noNote' : 'held';
+  return isSlide(centreLine) || isRestless(centreLine) ? 'noNote' : 'held';
+}
+
+/** A voice or a creak may stay near one pitch, but never rests on it. */
+function isRestless(centreLine: readonly number[]): boolean {
+  const steps = centreLine
+    .slice(1)
+    .map((pitch, i) => Math.abs(pitch - centreLine[i]));
+  return (
+    steps.filter(step => step > RESTLESS_CENTS_PER_FRAME).length >
+    steps.length / 2
+  );
 }
 
 /** A slide keeps moving one way, from each quarter of its length to the next. */
@@ -36,7 +48,6 @@ function isSlide(curve: readonly number[]): boolean {
     quarter => curve[Math.floor(((quarter + 0.5) * curve.length) / 4)],
   );
   const direction = Math.sign(pitches[3] - pitches[0]);
-  return range(3).every(
-    i => direction * (pitches[i + 1] - pitches[i]) > SLIDE_CENTS_PER_QUARTER,
-  );
+  const least = Math.max(SLIDE_CENTS, SLIDE_CENTS_PER_FRAME * curve.length) / 4;
+  return range(3).every(i => direction * (pitches[i + 1] - pitches[i]) > least);
 }

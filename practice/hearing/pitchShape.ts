@@ -6,8 +6,8 @@ import { frameSecondsOf, type Stretch } from './stretch';
 import { findWaves, isTrill, type Swing } from './swings';
 
 const SMOOTHING_REACH = 2;
-/** It takes two cycles to be sure of a wave, unless it fills the whole note. */
-const FEWEST_SWINGS = 4;
+/** It takes this many swings to be sure of a wave, unless it fills the whole note. */
+const FEWEST_SWINGS = 3;
 /** An open string wavers by less than this. */
 const NARROWEST_CENTS = 10;
 /** A wave that turns this many swings from an end of the note is taken to reach that end. */

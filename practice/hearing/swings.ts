@@ -1,5 +1,5 @@
-import { meanBy, median } from 'es-toolkit';
-import { meanBetween } from './curves';
+import { meanBy, median, range } from 'es-toolkit';
+import { meanBetween, valueAt } from './curves';
 
 /** A crest or a trough of the pitch. */
 interface Turn {
@@ -27,7 +27,9 @@ const ODD_WIDTH = 1.6;
 const FEWEST_TRILL_SWINGS = 6;
 const NARROWEST_TRILL_CENTS = 60;
 /** Vibrato spends about 0.3 of its time in the middle half of its width. */
-const TRILL_SHARE_IN_MIDDLE = 0.16;
+const TRILL_SHARE_IN_MIDDLE = 0.18;
+/** Finer than frames, which may fall either side of the middle in every swing. */
+const SWING_SAMPLES = range(25).map(sample => (sample + 0.5) / 25);
 
 /** Each unbroken series of swings in a smoothed curve, clear of the `margin` that smoothing bends at each end. */
 export function findWaves(curve: readonly number[], margin: number): Swing[][] {
@@ -53,11 +55,11 @@ export function isTrill(
 ): boolean {
   const wide = wave.filter(swing => swing.widthCents >= NARROWEST_TRILL_CENTS);
   const shareInMiddle = ({ from, to, lowCents, widthCents }: Swing) =>
-    cents
-      .slice(Math.ceil(from), Math.ceil(to))
-      .filter(pitch => Math.abs((pitch - lowCents) / widthCents - 0.5) < 0.25)
-      .length /
-    (to - from);
+    meanBy(SWING_SAMPLES, part => {
+      const height =
+        (valueAt(cents, from + part * (to - from)) - lowCents) / widthCents;
+      return height > 0.25 && height < 0.75 ? 1 : 0;
+    });
   return (
     wide.length >= FEWEST_TRILL_SWINGS &&
     meanBy(wide, shareInMiddle) < TRILL_SHARE_IN_MIDDLE
