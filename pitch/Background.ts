@@ -1,5 +1,5 @@
-/** A sound less periodic than this is taken for background. */
-const NOISE_BELOW = 0.4;
+/** Only hiss this far from periodic is background. A rumble would pull a faint note's peak aside. */
+const NOISE_BELOW = 0.25;
 /** Background is first measured once this many frames have been noise. */
 const FIRST_FRAMES = 10;
 /** After that it rises by at most 9 dB a second, so that a scratch is not learnt. */

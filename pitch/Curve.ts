@@ -76,7 +76,8 @@ export class Curve {
     }
     const turn = Math.acos((before + after) / (2 * middle));
     const phase = Math.atan((after - before) / (2 * middle * Math.sin(turn)));
-    const fits = !Number.isNaN(phase);
+    // Points that no cosine within the band passes through would fit a wild top.
+    const fits = turn < Math.PI / 2 && Math.abs(phase) < turn;
     peak.lag = fits ? lag + phase / (2 * turn) : lag;
     peak.height = Math.min(1, fits ? middle / Math.cos(phase) : middle);
   }

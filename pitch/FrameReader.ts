@@ -1,6 +1,5 @@
-import { Background } from './Background';
-import { heightAboveBowNoise } from './bowNoise';
 import { Candidates } from './Candidates';
+import { Clarity } from './Clarity';
 import { Correlator } from './Correlator';
 import type { Peak } from './Curve';
 import type { Band } from './Decimator';
@@ -24,8 +23,6 @@ const CLEAN = 0.97;
 const MUCH_CLEANER = 10;
 /** No allowance for noise lifts a lower peak to the gate, so it is not worth refining. */
 const HOPELESS = 0.4;
-/** A note has ended once its recent peak is under this share of its lasting one. */
-const STILL_SOUNDING = 0.6;
 
 /** Runs the stages of detection over each block of one unbroken stream. */
 export class FrameReader {
@@ -33,7 +30,7 @@ export class FrameReader {
   private readonly newestCandidates: Candidates;
   private readonly lastingCandidates: Candidates;
   private readonly doubleStops: DoubleStops;
-  private readonly background = new Background();
+  private readonly clarity: Clarity;
   private readonly onset = new Onset();
   /** The note being shown. */
   private readonly note = new Streak(SAME_NOTE);
@@ -43,6 +40,7 @@ export class FrameReader {
     this.correlator = new Correlator(band, LOWEST_HZ);
     this.newestCandidates = new Candidates(this.correlator.newest);
     this.lastingCandidates = new Candidates(this.correlator.lasting);
+    this.clarity = new Clarity(this.correlator);
     this.doubleStops = new DoubleStops(band, this.note);
   }
 
@@ -51,15 +49,14 @@ export class FrameReader {
     const { correlator, doubleStops, refined } = this;
     correlator.update();
     const peak = this.choosePeak();
-    this.background.hear(
-      correlator.power,
+    this.clarity.hear(
       doubleStops.sounding ? 1 : this.lastingCandidates.highest,
     );
     frame.level = Math.sqrt(correlator.power);
     frame.clarity = peak.height;
     if (peak.height > HOPELESS) {
       refinePeriod(correlator.recent, peak.lag, refined);
-      frame.clarity = this.clarityOf(peak, refined);
+      frame.clarity = this.clarity.of(peak, refined, this.note.holds(peak.lag));
     }
     this.onset.hear(peak, frame.clarity);
 
@@ -85,25 +82,13 @@ export class FrameReader {
 
   /** The newest block is a clean note, and those before it were another note or its attack. */
   private isFreshStart(lasting: Readonly<Peak>): boolean {
-    const { newest, hasChanged } = this.correlator;
+    const { newest, hasChanged, isCutOff } = this.correlator;
     const noiseNow = 1 - newest.at(lasting.lag);
     return (
+      !isCutOff &&
       (hasChanged || MUCH_CLEANER * noiseNow < 1 - lasting.height) &&
       this.newestCandidates.choose(this.note).height >= CLEAN
     );
-  }
-
-  private clarityOf(lasting: Readonly<Peak>, recent: Readonly<Peak>): number {
-    if (recent.height < STILL_SOUNDING * lasting.height) {
-      return recent.height;
-    }
-    const height = Math.max(
-      heightAboveBowNoise(this.correlator.lasting, lasting),
-      // Wide vibrato smears the lasting curve.
-      this.note.holds(lasting.lag) ? recent.height : 0,
-    );
-    const room = this.background.shareOf(this.correlator.power);
-    return Math.min(1, height / (1 - room));
   }
 
   private periodToShow(peak: Readonly<Peak>): number | null {

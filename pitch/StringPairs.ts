@@ -4,15 +4,21 @@ import { Partials } from './Partials';
 /**
  * Two strings at these intervals look like two partials of a note nobody plays.
  * Such a note would also have the partials `between`, which neither string has.
+ * The highest come first, since 3 and 4 would also pass for 2 and 3.
  */
 const INTERVALS = [
-  { lower: 2, upper: 3, between: [1, 5, 7] }, // fifth
-  { lower: 3, upper: 4, between: [1, 2, 5] }, // fourth
-  { lower: 3, upper: 5, between: [1, 2, 4] }, // major sixth
-  { lower: 4, upper: 5, between: [1, 2, 3] }, // major third
-  { lower: 5, upper: 6, between: [1, 2, 3] }, // minor third
+  // Whole tones, as when one note of a scale rings on into the next.
+  { lower: 8, upper: 9, between: [1, 2, 3] },
+  { lower: 7, upper: 8, between: [1, 2, 3] },
+  { lower: 6, upper: 7, between: [1, 2, 3] },
   { lower: 5, upper: 8, between: [1, 2, 3] }, // minor sixth
+  { lower: 5, upper: 6, between: [1, 2, 3] }, // minor third
+  { lower: 4, upper: 5, between: [1, 2, 3] }, // major third
+  { lower: 3, upper: 5, between: [1, 2, 4] }, // major sixth
+  { lower: 3, upper: 4, between: [1, 2, 5] }, // fourth
+  { lower: 2, upper: 3, between: [1, 5, 7] }, // fifth
 ];
+const HIGHEST_PARTIAL = INTERVALS[0].upper;
 /** Double stops end at about E7. Higher pairs are the partials of one note. */
 const HIGHEST_STRING_HZ = 2750;
 
@@ -28,6 +34,7 @@ export const BOTH_STRINGS = 0;
 /** Tells a note's period from one that two strings merely have in common. */
 export class StringPairs {
   private readonly partials: Partials;
+  private readonly shares = new Float64Array(HIGHEST_PARTIAL + 1);
 
   constructor(samples: Float64Array) {
     this.partials = new Partials(samples);
@@ -40,14 +47,20 @@ export class StringPairs {
    * string's. The higher `suspicion`, the more a note must show to be believed.
    */
   playedPartial(curve: Curve, peak: Readonly<Peak>, suspicion: number): number {
-    const { lag, height } = peak;
+    const highest = Math.min(
+      HIGHEST_PARTIAL,
+      (HIGHEST_STRING_HZ * peak.lag) / curve.rate,
+    );
+    for (let n = 2; n <= highest; n++) {
+      this.shares[n] = shareOfEvery(n, curve, peak);
+    }
     for (const { lower, upper, between } of INTERVALS) {
-      if ((upper * curve.rate) / lag > HIGHEST_STRING_HZ) {
-        break;
+      if (upper > highest) {
+        continue;
       }
-      const lowerShare = shareOfEvery(lower, curve, peak);
-      const upperShare = shareOfEvery(upper, curve, peak);
-      const leftOver = height - lowerShare - upperShare;
+      const lowerShare = this.shares[lower];
+      const upperShare = this.shares[upper];
+      const leftOver = peak.height - lowerShare - upperShare;
       if (leftOver > MOST_LEFT_OVER) {
         continue;
       }

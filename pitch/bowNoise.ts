@@ -1,7 +1,7 @@
 import type { Curve, Peak } from './Curve';
 
 /** Only from here up is there room for noise below the note. */
-const HIGH_NOTE_HZ = 700;
+const HIGH_NOTE_HZ = 950;
 /** Beyond this share, the low sound is the main thing. */
 const MOST_EXCUSED = 0.5;
 
