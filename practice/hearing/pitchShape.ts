@@ -47,10 +47,11 @@ export function separateVibrato(cents: readonly number[]) {
     ({ swings, first, end }) =>
       swings.length >= FEWEST_SWINGS || end - first === line.length,
   );
-  // Where a note has vibrato, a few swings are more of it. Elsewhere they are the finger searching.
-  for (const { swings, trills, first, end } of certain.length > 0
-    ? waves
-    : []) {
+  // A few swings alone are the finger searching. Beside a certain wave, they are more of it.
+  if (certain.length === 0) {
+    return { centreLine: line, vibratoSwings: [] };
+  }
+  for (const { swings, trills, first, end } of waves) {
     line.fill(NaN, first, end);
     for (const { from, to, lowCents, middleCents } of swings) {
       line[Math.round((from + to) / 2)] = trills ? lowCents : middleCents;

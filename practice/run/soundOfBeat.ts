@@ -31,7 +31,8 @@ export function soundOfBeat(
   const parts = (sounding ? [...ended, sounding] : ended)
     .filter(stretch => belongsTo(beat, stretch, stretch === sounding))
     .filter(stretch => !(previous && isAfterSound(beat, stretch, previous)))
-    .map(stretch => trimTo(beat, stretch, previous));
+    .map(stretch => trimTo(beat, stretch, previous))
+    .filter(part => part.seconds >= SHORTEST_SECONDS);
   const notes = parts.map(part =>
     parts.filter(other => isSameNote(part, other)),
   );
