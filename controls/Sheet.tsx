@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import { Fill, PageColumn, Row } from '../theme/layout';
 import { Heading } from '../theme/type';
 import { Button } from './Button';
+import { NextFrame } from './NextFrame';
 import { overlayProps } from './overlay';
 
 interface Props {
@@ -27,33 +28,35 @@ export function Sheet({ title, onClose, children }: Props) {
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        {/* The library's own handle and background call themselves sliders. */}
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          enablePanDownToClose
-          enableOverDrag={false}
-          activeOffsetY={VERTICAL_DRAG}
-          topInset={insets.top}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <Card $bottom={insets.bottom} onAccessibilityEscape={onClose}>
-              <PageColumn $gap={16}>
-                <Row>
-                  <Fill>
-                    <Heading role="heading">{title}</Heading>
-                  </Fill>
-                  <Button label="Done" tone="accent" onPress={onClose} />
-                </Row>
-                {children}
-              </PageColumn>
-            </Card>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <NextFrame>
+          {/* The library's own handle and background call themselves sliders. */}
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            handleComponent={null}
+            backgroundComponent={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            activeOffsetY={VERTICAL_DRAG}
+            topInset={insets.top}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <Card $bottom={insets.bottom} onAccessibilityEscape={onClose}>
+                <PageColumn $gap={16}>
+                  <Row>
+                    <Fill>
+                      <Heading role="heading">{title}</Heading>
+                    </Fill>
+                    <Button label="Done" tone="accent" onPress={onClose} />
+                  </Row>
+                  {children}
+                </PageColumn>
+              </Card>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </NextFrame>
       </Scrim>
     </Modal>
   );

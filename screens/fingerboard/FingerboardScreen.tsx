@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Button } from '../../controls/Button';
 import { Choices, choicesOf } from '../../controls/Choices';
 import { Fingerboard } from '../../controls/fingerboard/Fingerboard';
@@ -28,8 +28,8 @@ export function FingerboardScreen() {
   const position = positions.allowed ? chosenPosition : FREE_POSITION;
   const key = keys.allowed ? chosenKey : null;
   const { spots, selection, chooseSpot, choosePitch } = useExploring(
-    position,
-    key,
+    useDeferredValue(position),
+    useDeferredValue(key),
     pairing,
   );
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { StaffColumns } from '../../controls/staff/StaffColumns';
 import { StaffHead } from '../../controls/staff/StaffHead';
@@ -10,7 +11,11 @@ import { Caption, Label } from '../../theme/type';
 import { exerciseExtent, exerciseTitle } from '../../wording/exercises';
 import { spokenNote } from '../../wording/notes';
 
-export function ExercisePreview({ setup }: { setup: ExerciseSetup }) {
+export const ExercisePreview = memo(function Preview({
+  setup,
+}: {
+  setup: ExerciseSetup;
+}) {
   const melody = notesOfRound(setup);
   const staff = melodyOnStaff(melody, keyOf(setup));
   return (
@@ -25,7 +30,7 @@ export function ExercisePreview({ setup }: { setup: ExerciseSetup }) {
       </Staff>
     </Surface>
   );
-}
+});
 
 const Words = styled.View`
   padding: 10px 12px 0;

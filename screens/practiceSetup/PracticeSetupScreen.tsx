@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 import { Button } from '../../controls/Button';
 import { Page } from '../../controls/Page';
@@ -30,7 +30,7 @@ export function PracticeSetupScreen({
   const change = (choices: Partial<SetupChoices>) =>
     setSetup(changeSetup(setup, choices));
   const problem = rangeProblem(setup);
-  const preview = <ExercisePreview setup={setup} />;
+  const preview = <ExercisePreview setup={useDeferredValue(setup)} />;
   const roomToPin = !isCompact && textScale < 1.3;
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { IconButton } from '../../controls/IconButton';
+import { NextFrame } from '../../controls/NextFrame';
 import { Fill, PageColumn, Row } from '../../theme/layout';
 import { Headline, Label } from '../../theme/type';
 import { aloud } from '../../wording/notes';
@@ -67,8 +68,10 @@ export function Screen({
           )}
         </Trailing>
       </Header>
-      <Fill>{children}</Fill>
-      {footer && <Footer>{footer}</Footer>}
+      <NextFrame>
+        <Fill>{children}</Fill>
+        {footer && <Footer>{footer}</Footer>}
+      </NextFrame>
     </Fill>
   );
 }

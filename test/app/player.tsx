@@ -14,6 +14,8 @@ import { harmonicTone, join, SAMPLE_RATE, silence, vibrato } from '../signals';
 
 // What a player does to the real <App>, on a fake phone with a fake clock.
 
+const FRAME_SECONDS = 0.02;
+
 export let phone;
 
 beforeEach(() => {
@@ -37,7 +39,7 @@ export async function happen(event) {
   await act(async () => {
     event();
   });
-  await wait();
+  await wait(FRAME_SECONDS);
 }
 
 export async function launch() {
