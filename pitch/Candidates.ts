@@ -55,6 +55,7 @@ export class Candidates {
     const hidden = 1 - curve.at(0.5);
     let highest = 0;
     let count = 0;
+    // The slope down from lag 0 is no repetition.
     let lag = 1;
     while (lag < longestLag && values[lag] > 0) {
       lag++;

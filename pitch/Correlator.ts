@@ -8,8 +8,6 @@ const MEMORY = 0.55;
 const STEADYING = 0.25;
 /** The mean square by which `newest` strays from `lasting` when the sound changes. */
 const CHANGE = 0.015;
-/** A fall of 20 dB from one block to the next. */
-const CUT_OFF = 0.01;
 /** Keeps silence from dividing by zero. */
 const LEAST_ENERGY = 1e-18;
 
@@ -28,8 +26,6 @@ export class Correlator {
   power = 0;
   /** The newest block is unlike those before it. */
   hasChanged = false;
-  /** The sound has just stopped, so the newest block may be only the filters ringing. */
-  isCutOff = false;
   private readonly products: Float64Array;
   private readonly lastingProducts: Float64Array;
   private readonly lastingEnergies: Float64Array;
@@ -52,7 +48,6 @@ export class Correlator {
     const energyBefore = this.products[0];
     correlate(samples, samples.length - blockSize, this.products);
     this.power = (energyBefore + this.products[0]) / (2 * blockSize);
-    this.isCutOff = this.products[0] < CUT_OFF * energyBefore;
     this.weigh(MEMORY);
   }
 

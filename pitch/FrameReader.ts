@@ -20,6 +20,7 @@ const LEVEL_GATE = 0.0005;
 
 /** A block this periodic can be read without those before it. */
 const CLEAN = 0.97;
+/** With this many times less noise than the blocks before it, an attack is over. */
 const MUCH_CLEANER = 10;
 /** No allowance for noise lifts a lower peak to the gate, so it is not worth refining. */
 const HOPELESS = 0.4;
@@ -49,6 +50,7 @@ export class FrameReader {
     const { correlator, doubleStops, refined } = this;
     correlator.update();
     const peak = this.choosePeak();
+    // Two strings are playing, not background, however low their peaks in the range.
     this.clarity.hear(
       doubleStops.sounding ? 1 : this.lastingCandidates.highest,
     );
@@ -82,10 +84,9 @@ export class FrameReader {
 
   /** The newest block is a clean note, and those before it were another note or its attack. */
   private isFreshStart(lasting: Readonly<Peak>): boolean {
-    const { newest, hasChanged, isCutOff } = this.correlator;
+    const { newest, hasChanged } = this.correlator;
     const noiseNow = 1 - newest.at(lasting.lag);
     return (
-      !isCutOff &&
       (hasChanged || MUCH_CLEANER * noiseNow < 1 - lasting.height) &&
       this.newestCandidates.choose(this.note).height >= CLEAN
     );

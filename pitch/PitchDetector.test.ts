@@ -138,11 +138,13 @@ test.each([
   expect(frames.filter(frame => frame.hz || frame.twoStrings)).toEqual([]);
 });
 
-test('a burst that ends in digital silence leaves no note behind', () => {
-  const bursts = range(60).map(seed =>
-    join(noise(0.0301, { seed }), silence(0.03)),
-  );
-  expect(shown(detectedFrames(join(...bursts)))).toEqual([]);
+test("the filters' ringing after a click in digital silence is no note", () => {
+  const sampleRate = 16_000;
+  // One sample over four blocks, so that each click falls at another point of its block.
+  const click = new Float32Array(641).fill(0.5, 0, 1);
+  const { detector, frames } = listening();
+  range(160).forEach(() => detector.push(click, sampleRate));
+  expect(shown(frames)).toEqual([]);
 });
 
 describe('two strings', () => {

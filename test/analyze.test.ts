@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { WaveFile } from 'wavefile';
-import { bowed, silence } from '../test/signals';
+import { bowed, silence } from './signals';
 
 const sampleRate = 22_050;
 const tone = bowed(440, 0.5, { sampleRate });
@@ -27,7 +27,7 @@ function wavOf(channels: Float32Array[], bitDepth: string): Uint8Array {
 function analyze(...paths: string[]) {
   return spawnSync(
     process.execPath,
-    ['--import', 'tsx', join(__dirname, 'analyze.ts'), ...paths],
+    ['--import', 'tsx', join(__dirname, '../tools/analyze.ts'), ...paths],
     { encoding: 'utf8' },
   );
 }
