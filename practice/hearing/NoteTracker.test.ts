@@ -120,6 +120,14 @@ describe('where notes begin and end', () => {
     );
   });
 
+  test('a scrape is not a quick note', () => {
+    const scrape = idealFrames([440, 0.15]).map(frame => ({
+      ...frame,
+      clarity: 0.87,
+    }));
+    expect(track(scrape).quickNotes).toBe(0);
+  });
+
   test('a narrow trill is its lower note, not a vibrato on the quarter-tone', () => {
     const trill = (time: number) =>
       hzOf(78, 40 - 40 * Math.tanh(4 * Math.sin(2 * Math.PI * 6 * time)));

@@ -3,10 +3,13 @@ import { softMedian } from './curves';
 import type { Vibrato } from './heardNote';
 import { frameSecondsOf, type Stretch } from './stretch';
 
+/** Not all of it, since a room or a microphone also makes one side of a vibrato louder. */
+const LEAN_SHARE = 0.75;
+
 /**
  * The one pitch that stands for a note: the median of its centre line, so that a
  * corrected landing does not count, weighted by loudness, so that its ring hardly does.
- * A lopsided vibrato pulls it halfway towards the side where the sound lingers.
+ * A lopsided vibrato pulls it towards the side where the sound lingers.
  */
 export function centreOf(
   stretch: Stretch,
@@ -26,5 +29,5 @@ export function centreOf(
       weight * (1 - clamp(spare - Math.min(i, length - 1 - i), 0, 1) / 2),
   );
   const swing = stretch.cents.map((cents, i) => cents - centreLine[i]);
-  return centre + softMedian(swing, weights) / 2;
+  return centre + LEAN_SHARE * softMedian(swing, weights);
 }

@@ -8,15 +8,17 @@ export const HELD_SECONDS = 0.295;
 export const BACKGROUND_SHARE = 1 / 16;
 /** Further from the centre than this, the pitch is still on its way. */
 const HELD_CENTS = 40;
-/** Anything shorter is a scrape or the way to a note. */
+/** Anything shorter or rougher is a scrape or the way to a note. */
 const QUICKEST_SECONDS = 0.075;
+const ROUGHEST_CLARITY = 0.9;
 /** A pitch that moves less far or less fast than this only drifts. */
 const SLIDE_CENTS = 40;
 const SLIDE_CENTS_PER_FRAME = 0.5;
-const RESTLESS_CENTS_PER_FRAME = 4;
+const RESTING_CENTS_PER_FRAME = 4;
+const ENOUGH_RESTING_FRAMES = 18;
 
 export function kindOfSound(
-  { cents, seconds, heardShare }: Stretch,
+  { cents, seconds, clarity, heardShare }: Stretch,
   { centre, centreLine }: PitchShape,
 ): 'held' | 'quick' | 'noNote' {
   const heardSeconds = heardShare * seconds;
@@ -24,21 +26,21 @@ export function kindOfSound(
     pitch => Math.abs(pitch - centre) <= HELD_CENTS,
   );
   if ((heardSeconds * held.length) / centreLine.length < HELD_SECONDS) {
-    return heardSeconds < QUICKEST_SECONDS || isSlide(cents)
-      ? 'noNote'
-      : 'quick';
+    const isScrape =
+      heardSeconds < QUICKEST_SECONDS || clarity < ROUGHEST_CLARITY;
+    return isScrape || isSlide(cents) ? 'noNote' : 'quick';
   }
   return isSlide(centreLine) || isRestless(centreLine) ? 'noNote' : 'held';
 }
 
 /** A voice or a creak may stay near one pitch, but never rests on it. */
 function isRestless(centreLine: readonly number[]): boolean {
-  const steps = centreLine
-    .slice(1)
-    .map((pitch, i) => Math.abs(pitch - centreLine[i]));
+  const resting = centreLine.filter(
+    (pitch, i) =>
+      i > 0 && Math.abs(pitch - centreLine[i - 1]) <= RESTING_CENTS_PER_FRAME,
+  );
   return (
-    steps.filter(step => step > RESTLESS_CENTS_PER_FRAME).length >
-    steps.length / 2
+    resting.length < Math.min(centreLine.length / 2, ENOUGH_RESTING_FRAMES)
   );
 }
 
