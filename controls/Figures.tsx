@@ -8,11 +8,7 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
   return (
     <WrappingRow>
       {figures.map(({ value, caption }) => (
-        <Cell
-          key={caption}
-          accessible
-          $across={figures.length % 3 === 0 ? 3 : 2}
-        >
+        <Cell key={caption} accessible $across={figures.length === 4 ? 2 : 3}>
           <Numeral>{value}</Numeral>
           <Caption>{caption}</Caption>
         </Cell>
@@ -22,6 +18,6 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
 }
 
 const Cell = styled.View<{ $across: number }>`
-  flex: 1 1 ${({ $across }) => 90 / $across}%;
+  width: ${({ $across }) => 94 / $across}%;
   min-width: ${({ theme }) => scaled(theme, 84, 1.6)}px;
 `;

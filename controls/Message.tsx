@@ -25,7 +25,7 @@ export function Message({
   return (
     <Padded>
       <Icon name={icon} color={color} size={48} />
-      <Heading $align="center" aria-live="polite">
+      <Heading $align="center" accessibilityLiveRegion="polite">
         {title}
       </Heading>
       {text !== undefined && (

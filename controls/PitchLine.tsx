@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedProps,
   type DerivedValue,
 } from 'react-native-reanimated';
@@ -14,21 +15,30 @@ const STROKE = 2;
 interface Props {
   /** At even steps in time. A null leaves a gap. */
   cents: Pick<DerivedValue<readonly (number | null)[]>, 'value'>;
-  /** The cents at the top edge, and below the target at the bottom. */
-  reach: number;
+  /** The cents at the bottom edge and at the top. */
+  lowest: number;
+  highest: number;
   toleranceCents: number;
   height: number;
 }
 
 /** Pitch over time against the in-tune band, redrawn on the UI thread. */
-export function PitchLine({ cents, reach, toleranceCents, height }: Props) {
+export function PitchLine({
+  cents,
+  lowest,
+  highest,
+  toleranceCents,
+  height,
+}: Props) {
   const theme = useTheme();
   const { width, onLayout } = useSize();
   const gradient = useId();
-  const perCent = (height / 2 - STROKE) / reach;
+  const perCent = (height - 2 * STROKE) / (highest - lowest);
+  const targetY = STROKE + highest * perCent;
   // Half a cent more, because a figure that rounds to the tolerance is in tune.
   const halfBand = (toleranceCents + 0.5) * perCent;
-  const bandEdge = halfBand / height;
+  const bandTop = (targetY - halfBand) / height;
+  const bandBottom = (targetY + halfBand) / height;
 
   const line = useAnimatedProps(() => {
     const points = cents.value;
@@ -38,8 +48,7 @@ export function PitchLine({ cents, reach, toleranceCents, height }: Props) {
     for (let i = 0; i < points.length; i++) {
       const point = points[i];
       if (point !== null) {
-        const y =
-          height / 2 - Math.max(-reach, Math.min(reach, point)) * perCent;
+        const y = targetY - clamp(point, lowest, highest) * perCent;
         d += `${command}${Math.round(i * step * 10) / 10} ${
           Math.round(y * 10) / 10
         }`;
@@ -61,14 +70,14 @@ export function PitchLine({ cents, reach, toleranceCents, height }: Props) {
             x2={0}
             y2={height}
           >
-            <Stop offset={0.499 - bandEdge} stopColor={theme.sharp} />
-            <Stop offset={0.5 - bandEdge} stopColor={theme.inTune} />
-            <Stop offset={0.5 + bandEdge} stopColor={theme.inTune} />
-            <Stop offset={0.501 + bandEdge} stopColor={theme.flat} />
+            <Stop offset={bandTop - 0.001} stopColor={theme.sharp} />
+            <Stop offset={bandTop} stopColor={theme.inTune} />
+            <Stop offset={bandBottom} stopColor={theme.inTune} />
+            <Stop offset={bandBottom + 0.001} stopColor={theme.flat} />
           </LinearGradient>
         </Defs>
         <Rect
-          y={height / 2 - halfBand}
+          y={targetY - halfBand}
           width="100%"
           height={2 * halfBand}
           fill={theme.band}

@@ -83,6 +83,7 @@ html {
   }
   #panel fieldset {
     display: grid;
+    grid-template-columns: 100%;
     gap: 8px;
     min-width: 0;
     margin: 0;

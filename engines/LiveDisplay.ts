@@ -20,7 +20,7 @@ export const MOVES_A_SECOND = 33;
 /** Paces a meter for the screen: words as state, and the needle as events that render nothing. */
 export class LiveDisplay extends Observable<Readout> {
   readonly events = createNanoEvents<{
-    move(cents: number | null, verdict: Verdict, isNewNote: boolean): void;
+    move(cents: number | null, verdict: Verdict, isNewTarget: boolean): void;
   }>();
   private readoutSlot = 0;
   private moveSlot = 0;
@@ -31,9 +31,8 @@ export class LiveDisplay extends Observable<Readout> {
 
   show({ reading, twoStrings, needleCents }: Meter, time: number): void {
     const shown = this.state;
-    const isNewNote =
-      reading?.midi !== shown.reading?.midi ||
-      reading?.target.midi !== shown.reading?.target.midi;
+    const isNewTarget = reading?.target.midi !== shown.reading?.target.midi;
+    const isNewNote = isNewTarget || reading?.midi !== shown.reading?.midi;
     const readoutSlot = Math.floor(time * READOUTS_A_SECOND);
     if (
       isNewNote ||
@@ -46,7 +45,7 @@ export class LiveDisplay extends Observable<Readout> {
     const moveSlot = Math.floor(time * MOVES_A_SECOND);
     if (isNewNote || moveSlot !== this.moveSlot) {
       this.moveSlot = moveSlot;
-      this.move(needleCents, isNewNote);
+      this.move(needleCents, isNewTarget);
     }
   }
 
@@ -56,9 +55,9 @@ export class LiveDisplay extends Observable<Readout> {
   }
 
   /** The needle takes its colour from the words, so that the two never disagree. */
-  private move(cents: number | null, isNewNote: boolean): void {
+  private move(cents: number | null, isNewTarget: boolean): void {
     const { reading } = this.state;
     const verdict = reading ? verdictOfReading(reading) : 'inTune';
-    this.events.emit('move', cents, verdict, isNewNote);
+    this.events.emit('move', cents, verdict, isNewTarget);
   }
 }

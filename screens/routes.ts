@@ -19,7 +19,7 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Takes: undefined;
-  TakeDetail: { id: string };
+  TakeDetail: { id: string; note?: number };
   PracticeSetup: undefined;
   PracticeRun: { setup: ExerciseSetup };
   Settings: undefined;

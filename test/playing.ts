@@ -10,7 +10,11 @@ import { SAMPLE_RATE, vibrato, type PitchCurve } from './signals';
 const FRAMES_PER_SECOND = 100;
 
 /** A null pitch is silence. */
-export type Sound = [pitch: number | PitchCurve | null, seconds: number, level?: number];
+export type Sound = [
+  pitch: number | PitchCurve | null,
+  seconds: number,
+  level?: number,
+];
 
 export interface Fingering {
   /** The finger lands this far off, waits, and takes 150 ms to correct it. */
@@ -28,11 +32,20 @@ export function hzOf(midi: number, cents = 0): number {
 
 export function fingered(
   hz: number,
-  { landingCents = 0, waitSeconds = 0.25, widthCents = 0, rateHz = 6, phase = 0 }: Fingering,
+  {
+    landingCents = 0,
+    waitSeconds = 0.25,
+    widthCents = 0,
+    rateHz = 6,
+    phase = 0,
+  }: Fingering,
 ): PitchCurve {
   const wave = vibrato(hz, widthCents, rateHz);
   return time =>
-    shiftByCents(wave(time + phase / rateHz), landingCents * clamp(1 - (time - waitSeconds) / 0.15, 0, 1));
+    shiftByCents(
+      wave(time + phase / rateHz),
+      landingCents * clamp(1 - (time - waitSeconds) / 0.15, 0, 1),
+    );
 }
 
 export function between(min: number, max: number): fc.Arbitrary<number> {
@@ -46,7 +59,12 @@ export const anyVibrato = fc.record({
 });
 
 export function stepsOf(...midis: number[]): ExerciseStep[] {
-  return midis.map(midi => ({ round: 1, midi, spelling: spellWithoutKey(midi), targetsHz: [hzOf(midi)] }));
+  return midis.map(midi => ({
+    round: 1,
+    midi,
+    spelling: spellWithoutKey(midi),
+    targetsHz: [hzOf(midi)],
+  }));
 }
 
 /** What a perfect detector would report, with no audio to make. */
@@ -54,7 +72,10 @@ export function idealFrames(...sounds: Sound[]): PitchFrame[] {
   return sounds
     .flatMap(([pitch, seconds, level = pitch === null ? 0 : 0.1]) =>
       range(Math.round(seconds * FRAMES_PER_SECOND)).map(frame => ({
-        hz: typeof pitch === 'function' ? pitch(frame / FRAMES_PER_SECOND) : pitch,
+        hz:
+          typeof pitch === 'function'
+            ? pitch(frame / FRAMES_PER_SECOND)
+            : pitch,
         clarity: pitch === null ? 0 : 0.98,
         level,
         twoStrings: false,
@@ -65,11 +86,18 @@ export function idealFrames(...sounds: Sound[]): PitchFrame[] {
 
 export function detectedFrames(samples: Float32Array): PitchFrame[] {
   const frames: PitchFrame[] = [];
-  new PitchDetector(frame => frames.push({ ...frame })).push(samples, SAMPLE_RATE);
+  new PitchDetector(frame => frames.push({ ...frame })).push(
+    samples,
+    SAMPLE_RATE,
+  );
   return frames;
 }
 
-export function expectWithin(actual: number | null | undefined, expected: number, margin: number): void {
+export function expectWithin(
+  actual: number | null | undefined,
+  expected: number,
+  margin: number,
+): void {
   expect(actual).toBeGreaterThanOrEqual(expected - margin);
   expect(actual).toBeLessThanOrEqual(expected + margin);
 }

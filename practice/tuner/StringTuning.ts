@@ -66,12 +66,12 @@ export class StringTuning {
     this.change({ chosen });
   }
 
-  /** The chosen string however far off it is, or else the nearest note. */
+  /** The chosen string however far off it is, unless another is heard; or else the nearest note. */
   readonly aim = (heardMidi: number): Target => {
     const { chosen } = this.strings;
-    const string = chosen ?? openStringAt(heardMidi);
+    const string = openStringAt(heardMidi) ?? chosen;
     return {
-      midi: chosen?.midi ?? heardMidi,
+      midi: string?.midi ?? heardMidi,
       hz: string
         ? openStringHz(string, this.settings)
         : hzOfMidi(heardMidi, this.settings.a4Hz),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import styled from 'styled-components/native';
 import { Button } from '../../controls/Button';
 import { LargeStepper } from '../../controls/LargeStepper';
 import { BPM_LIMITS } from '../../practice/metronome/settings';
@@ -26,17 +27,19 @@ export function Tempo() {
     tempo !== null && dispatch(tempoChosen(tempo));
   return (
     <>
-      <LargeStepper
-        label="Tempo"
-        value={bpm}
-        limits={BPM_LIMITS}
-        onChange={choose}
-      >
-        <Display testID="bpm">{bpm}</Display>
-        <Body $color="muted" $mostScale={1.25}>
-          BPM
-        </Body>
-      </LargeStepper>
+      <Roomy>
+        <LargeStepper
+          label="Tempo"
+          value={bpm}
+          limits={BPM_LIMITS}
+          onChange={choose}
+        >
+          <Display testID="bpm">{bpm}</Display>
+          <Body $color="muted" $mostScale={1.25}>
+            BPM
+          </Body>
+        </LargeStepper>
+      </Roomy>
       <Button
         label="Tap tempo"
         icon="gesture-tap"
@@ -45,3 +48,8 @@ export function Tempo() {
     </>
   );
 }
+
+const Roomy = styled.View`
+  flex-grow: 1;
+  justify-content: center;
+`;

@@ -36,7 +36,7 @@ export function Offers() {
               onPress={() => shop.buy(offering.productType)}
             />
           ))}
-          <Caption aria-live="polite">
+          <Caption accessibilityLiveRegion="polite">
             {errand === 'buy'
               ? 'Waiting for the store…'
               : 'Your store account is charged. A subscription renews at the same price unless you cancel it in the store a day or more before it ends.'}

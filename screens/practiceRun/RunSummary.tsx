@@ -9,6 +9,7 @@ import { takeTitle } from '../../wording/takes';
 import { useAppNavigation } from '../routes';
 import { RepeatExercise } from '../shared/RepeatExercise';
 import { Screen } from '../shared/Screen';
+import { TakeChart } from '../shared/TakeChart';
 import { TakeVerdict } from '../shared/TakeVerdict';
 
 interface Props {
@@ -23,6 +24,8 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
   const { value: previous = null } = useLoaded(
     useCallback(() => takes.previous(take), [takes, take]),
   );
+  const review = (note?: number) =>
+    navigation.replace('TakeDetail', { id: take.id, note });
   const saved = take.notes.length > 0;
   return (
     <Screen
@@ -35,7 +38,7 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
               tone="accent"
               icon="chart-bar"
               label="Review note by note"
-              onPress={() => navigation.replace('TakeDetail', { id: take.id })}
+              onPress={() => review()}
             />
           )}
           <RepeatExercise main={!saved} onRepeat={onRepeat} />
@@ -61,7 +64,17 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
             }
           />
         )}
-        {saved && <TakeVerdict take={take} previous={previous} />}
+        {saved && (
+          <>
+            <TakeVerdict take={take} previous={previous} />
+            <TakeChart
+              take={take}
+              previous={previous}
+              selected={null}
+              onSelect={review}
+            />
+          </>
+        )}
       </Page>
     </Screen>
   );

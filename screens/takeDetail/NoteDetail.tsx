@@ -2,7 +2,6 @@ import { clamp } from 'es-toolkit';
 import { useDerivedValue } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { Button } from '../../controls/Button';
-import { reachFor } from '../../controls/CentsBar';
 import { PitchLine } from '../../controls/PitchLine';
 import type { Take, TakeNote } from '../../practice/takes/take';
 import { useEngine } from '../../state/hooks';
@@ -10,6 +9,9 @@ import { Stack, WrappingRow } from '../../theme/layout';
 import { Caption, scaled } from '../../theme/type';
 import { noteChangeText, noteStory } from '../../wording/takeNotes';
 import { usePlayer } from '../shared/usePlayer';
+
+/** Holds the widest band, and keeps a steady note from being magnified into a wobble. */
+const LEAST_CENTS = 16;
 
 interface Props {
   take: Take;
@@ -52,7 +54,8 @@ export function NoteDetail({ take, note, previous }: Props) {
         <>
           <PitchLine
             cents={drawn}
-            reach={reachFor(contour)}
+            lowest={Math.min(-LEAST_CENTS, ...contour)}
+            highest={Math.max(LEAST_CENTS, ...contour)}
             toleranceCents={take.toleranceCents}
             height={64}
           />

@@ -9,11 +9,11 @@ import { pageColumn } from '../../theme/layout';
 import { Caption } from '../../theme/type';
 import { CENTS, LANDING, VIBRATO } from '../../wording/explanations';
 import { takeStandard } from '../../wording/takes';
+import { TakeChart } from '../shared/TakeChart';
 import { TakeVerdict } from '../shared/TakeVerdict';
 import { NoteDetail } from './NoteDetail';
 import { NoteRow, RoundHeading, rowHeight, TableHeading } from './NoteTable';
 import { offsetsOf, reviewLines, type ReviewLine } from './reviewLines';
-import { TakeChart } from './TakeChart';
 
 const CHART_LINE = 1;
 /** The chart stays in view only where it leaves this much for an unfolded note. */
@@ -22,11 +22,13 @@ const TABLE_ROOM = 260;
 interface Props {
   take: Take;
   previous: Take | null;
+  /** The note that is selected at first. */
+  opensOn?: number;
 }
 
 /** The chart and the table, with one selected note between them. */
-export function Review({ take, previous }: Props) {
-  const [selected, setSelected] = useState<number | null>(null);
+export function Review({ take, previous, opensOn }: Props) {
+  const [selected, setSelected] = useState(opensOn ?? null);
   const toggle = useCallback(
     (index: number) => setSelected(was => (was === index ? null : index)),
     [],

@@ -16,7 +16,7 @@ export function TakeDetailScreen({
   navigation,
   route,
 }: ScreenProps<'TakeDetail'>) {
-  const { id } = route.params;
+  const { id, note } = route.params;
   const { takes } = useServices();
   const [deleting, setDeleting] = useState(false);
   const { value, failed, reload } = useLoaded(
@@ -66,7 +66,7 @@ export function TakeDetailScreen({
         )
       }
     >
-      <Review take={take} previous={previous} />
+      <Review take={take} previous={previous} opensOn={note} />
       {deleting && (
         <ConfirmDelete
           take={take}

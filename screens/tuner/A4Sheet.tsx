@@ -15,7 +15,7 @@ export function A4Sheet({ onClose }: { onClose(): void }) {
         limits={A4_LIMITS}
         onChange={hz => change({ a4Hz: hz })}
       >
-        <Numeral $mostScale={1.2} aria-live="polite">
+        <Numeral $mostScale={1.2} accessibilityLiveRegion="polite">
           {a4Hz.toFixed(1)} Hz
         </Numeral>
       </LargeStepper>

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Button } from '../../controls/Button';
 import { Icon } from '../../controls/Icon';
 import type { Tuner } from '../../engines/Tuner';
@@ -23,8 +24,10 @@ export function StringButtons({
 }) {
   const player = usePlayer();
   const { chosen, heard, tuned } = useEngine(tuner);
+  const toneSeconds = useRef(TONE_SECONDS);
 
   function choose(string: OpenString, seconds: number) {
+    toneSeconds.current = seconds;
     tuner.choose(string);
     player.play({
       hz: [openStringHz(string, settings)],
@@ -33,6 +36,13 @@ export function StringButtons({
       tag: string.name,
     });
   }
+
+  const retune = useEffectEvent(() => {
+    if (chosen?.name === player.state.sounding) {
+      choose(chosen, toneSeconds.current);
+    }
+  });
+  useEffect(() => retune(), [settings.a4Hz, settings.pureFifths]);
 
   function release() {
     tuner.choose(null);

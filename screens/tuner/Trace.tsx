@@ -19,9 +19,9 @@ export function Trace({ display, toleranceCents }: Props) {
 
   useEffect(() => {
     let blanks = 0;
-    return display.events.on('move', (cents, _verdict, isNewNote) => {
+    return display.events.on('move', (cents, _verdict, isNewTarget) => {
       // The gap keeps two notes from being joined by a line.
-      const point = isNewNote ? null : cents;
+      const point = isNewTarget ? null : cents;
       blanks = point === null ? blanks + 1 : 0;
       if (blanks <= POINTS) {
         points.modify(drawn => {
@@ -38,7 +38,8 @@ export function Trace({ display, toleranceCents }: Props) {
     <Surface>
       <PitchLine
         cents={points}
-        reach={50}
+        lowest={-50}
+        highest={50}
         toleranceCents={toleranceCents}
         height={isCompact ? 44 : 80}
       />

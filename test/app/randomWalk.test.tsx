@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { fillWithSampleTakes } from '../../dev/sampleTakes';
 import { STORE_BEHAVIOURS } from '../../dev/StandInStore';
 import { seededDraw } from '../signals';
@@ -12,6 +12,7 @@ import {
   restart,
   wait,
 } from './player';
+import { reachable } from './reachable';
 
 const ACTIONS = 1000;
 const LEADS_ON =
@@ -19,30 +20,6 @@ const LEADS_ON =
 const SOUNDS = ['G3', 'A3', 'B3', 'D4', 'A4'].map(name =>
   note(name, { seconds: 0.5 }),
 );
-
-/** What can be reached, an open dialog shutting out the rest. Quicker than a query by role. */
-function reachable(
-  node = screen.root,
-  found = { controls: [], words: [], modal: false },
-) {
-  if (typeof node === 'string') {
-    found.words.push(node);
-  } else if (node.type === 'Modal') {
-    found.controls = node.children.flatMap(child => reachable(child).controls);
-    found.modal = true;
-  } else if (typeof node.type !== 'string' || !node.props['aria-hidden']) {
-    if (
-      node.type === 'View' &&
-      node.props.onClick &&
-      node.props.role &&
-      !found.modal
-    ) {
-      found.controls.push(node);
-    }
-    node.children.forEach(child => reachable(child, found));
-  }
-  return found;
-}
 
 async function storedNotes() {
   const rows = await phone.database.read(
@@ -112,6 +89,7 @@ test.each([1, 2, 3])(
       before = now;
       inView = reachable();
       const shown = inView.words.join('|');
+      expect(inView.webOnlyStyles).toEqual([]);
       expect(shown).not.toContain('ran into a problem');
       expect(
         phone.microphone.sink === null ||

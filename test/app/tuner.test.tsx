@@ -4,6 +4,7 @@ import { bowed, mix, silence } from '../signals';
 import {
   control,
   happen,
+  hzSounding,
   launch,
   leaveAndReturn,
   note,
@@ -103,11 +104,13 @@ describe('a string button', () => {
     expect(control('D string')).not.toBeChecked();
   });
 
-  test('latches its tone on a long press, until the next tap', async () => {
+  test('latches its tone on a long press, following A4, until the next tap', async () => {
     await launch();
     await happen(() => fireEvent(control('G string'), 'longPress'));
     await wait(6);
     expect(screen.getByText('Playing G')).toBeOnTheScreen();
+    await tap('415');
+    expect(hzSounding()).toBeCloseTo(184.9, 0);
     await tap('G string');
     await wait(0.6);
     expect(screen.queryByText('Playing G')).toBeNull();
