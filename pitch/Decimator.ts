@@ -26,6 +26,8 @@ export interface Band {
   /** The newest block is at the end. */
   readonly samples: Float64Array;
   readonly blockSize: number;
+  /** Roughly the newest block's mean square before the low-pass, less its bass. */
+  readonly treblePower: number;
 }
 
 /** Filters the input, thins it to about 12 kHz and gathers it in blocks of 10 ms. */
@@ -33,9 +35,10 @@ export class Decimator implements Band {
   readonly rate: number;
   readonly samples: Float64Array;
   readonly blockSize: number;
+  treblePower = 0;
   private readonly factor: number;
   private readonly filters: readonly Biquad[];
-  private readonly delays = new Float64Array(6);
+  private readonly delays = new Float64Array(7);
   private filled: number;
   private skipped = 0;
 
@@ -62,28 +65,33 @@ export class Decimator implements Band {
    * Hermes reads several times faster than arrays.
    */
   take(input: Float32Array, start: number): number {
-    const { samples, factor, filters, delays } = this;
+    const { samples, factor, filters, delays, blockSize } = this;
     if (this.hasBlock) {
-      samples.copyWithin(0, this.blockSize);
-      this.filled -= this.blockSize;
+      samples.copyWithin(0, blockSize);
+      this.filled -= blockSize;
+      this.treblePower = 0;
     }
     const { b1: ub1, a1: ua1, a2: ua2 } = filters[0];
     const { b1: vb1, a1: va1, a2: va2 } = filters[1];
     const { b1: wb1, a1: wa1, a2: wa2 } = filters[2];
     const gain = filters[0].gain * filters[1].gain * filters[2].gain;
-    let { 0: u1, 1: u2, 2: v1, 3: v2, 4: w1, 5: w2 } = delays;
-    let { filled, skipped } = this;
+    let { 0: u1, 1: u2, 2: v1, 3: v2, 4: w1, 5: w2, 6: lastKept } = delays;
+    let { filled, skipped, treblePower } = this;
     const wanted = (samples.length - filled) * factor - skipped;
     const end = Math.min(input.length, start + wanted);
 
     for (let i = start; i < end; i++) {
-      const u = input[i] - ua1 * u1 - ua2 * u2;
+      const sample = input[i];
+      const u = sample - ua1 * u1 - ua2 * u2;
       const v = u + ub1 * u1 + u2 - va1 * v1 - va2 * v2;
       if (++skipped === factor) {
         const w = v + vb1 * v1 + v2 - wa1 * w1 - wa2 * w2;
         samples[filled++] = gain * (w + wb1 * w1 + w2);
         w2 = w1;
         w1 = w;
+        const step = sample - lastKept;
+        treblePower += (step * step) / blockSize;
+        lastKept = sample;
         skipped = 0;
       }
       u2 = u1;
@@ -95,6 +103,8 @@ export class Decimator implements Band {
     this.keepDelays(0, u1, u2);
     this.keepDelays(1, v1, v2);
     this.keepDelays(2, w1, w2);
+    delays[6] = lastKept;
+    this.treblePower = treblePower;
     this.filled = filled;
     this.skipped = skipped;
     if (this.hasBlock) {

@@ -13,6 +13,8 @@ import { SAME_NOTE, Streak } from './Streak';
 const LOWEST_HZ = 150;
 /** Above the top of every three-octave scale, at the highest A4. */
 const HIGHEST_HZ = 4650;
+/** Under this share of the treble, a tone is a shrill one's alias that leaked past the low-pass. */
+const LEAK = 0.002;
 
 const CLARITY_GATE = 0.85;
 /** −66 dBFS. */
@@ -93,9 +95,13 @@ export class FrameReader {
   }
 
   private periodToShow(peak: Readonly<Peak>): number | null {
-    const { correlator, refined } = this;
+    const { band, correlator, refined } = this;
     const played = this.doubleStops.hearClear(correlator.lasting, peak);
-    if (played === null || this.band.rate / played > HIGHEST_HZ) {
+    if (
+      played === null ||
+      band.rate / played > HIGHEST_HZ ||
+      correlator.power < LEAK * band.treblePower
+    ) {
       return null;
     }
     return this.onset.isBelieved || this.note.lengthAt(played) > 0

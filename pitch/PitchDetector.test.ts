@@ -132,6 +132,7 @@ test.each([
   ['hum in noise', () => mix(hum(60, 1), noise(1, { dbfs: -45 }))],
   ['a note below the range', () => bowed(110, 1)],
   ['a whistle above the range', () => harmonicTone(5000, 1, [1])],
+  ['a whine whose alias is in the range', () => harmonicTone(9000, 1, [1])],
 ])('%s is neither a note nor two strings', (_, sound) => {
   const frames = detectedFrames(sound());
   expect(frames).toHaveLength(100);
