@@ -4,10 +4,16 @@ import { bowed, harmonicTone, mix, noise, silence } from '../test/signals';
 import { Candidates } from './Candidates';
 import { SAME_NOTE, Streak } from './Streak';
 
-function chosenHz(signal: Float32Array, heldHz?: number): number | null {
+function chosenHz(
+  signal: Float32Array,
+  heldHz?: number,
+  heldFrames = 10,
+): number | null {
   const { correlator, band } = correlated(signal);
   const note = new Streak(SAME_NOTE);
-  range(10).forEach(() => note.follow(heldHz ? band.rate / heldHz : null));
+  range(heldFrames).forEach(() =>
+    note.follow(heldHz ? band.rate / heldHz : null),
+  );
   const { lag, height } = new Candidates(correlator.lasting).choose(note);
   return height > 0 ? band.rate / lag : null;
 }
@@ -31,6 +37,13 @@ test('a doubtful octave goes to the note that is held', () => {
   const doubtful = harmonicTone(1000, 0.2, [0.11, 1]);
   expect(chosenHz(doubtful, 1000)).toBeCloseTo(1000, -1);
   expect(chosenHz(doubtful, 2000)).toBeCloseTo(2000, -1);
+});
+
+test('a settled note outlasts an echo that cancels its fundamental, but not a leap', () => {
+  const cancelled = harmonicTone(1660, 0.2, [0.06, 1]);
+  expect(chosenHz(cancelled, 1660)).toBeCloseTo(3320, -2);
+  expect(chosenHz(cancelled, 1660, 30)).toBeCloseTo(1660, -2);
+  expect(chosenHz(bowed(3320, 0.2), 1660, 30)).toBeCloseTo(3320, -2);
 });
 
 test('silence has no candidate', () => {

@@ -11,6 +11,8 @@ const LEAST_SLACK = 0.0002;
 const MOST_SLACK = 0.25;
 /** A held note gets this many times the slack, and its rivals as many times less. */
 const LOYALTY = 2;
+/** An echo can all but cancel a settled note's fundamental, so its rivals get less still. */
+const SETTLED_LOYALTY = 10;
 
 /**
  * The peaks that may be the period, and the choice among them. A sound repeats
@@ -35,13 +37,11 @@ export class Candidates {
     this.findPeaks();
     const held = this.heldBy(note);
     const loyal = held !== NO_PEAK && this.isAsGood(held, LOYALTY);
+    const loyalty = note.hasSettledOn(held.lag) ? SETTLED_LOYALTY : LOYALTY;
+    const leniency = loyal ? 1 / loyalty : 1;
     for (let i = 0; i < this.count; i++) {
       const peak = this.peaks[i];
-      if (
-        loyal
-          ? peak === held || this.isAsGood(peak, 1 / LOYALTY)
-          : this.isAsGood(peak, 1)
-      ) {
+      if ((loyal && peak === held) || this.isAsGood(peak, leniency)) {
         return peak;
       }
     }

@@ -81,6 +81,7 @@ export class FrameReader {
       return peak;
     }
     this.correlator.startOver();
+    this.note.unsettle();
     return this.lastingCandidates.choose(this.note);
   }
 

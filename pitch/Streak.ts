@@ -1,5 +1,6 @@
-/** The frames after which a period counts as held. */
+/** The frames after which a period counts as held, and as settled. */
 const HELD_FRAMES = 4;
+const SETTLED_FRAMES = 30;
 
 interface Tolerance {
   /** The share by which the period may move from frame to frame. */
@@ -28,6 +29,14 @@ export class Streak {
 
   holds(period: number): boolean {
     return this.lengthAt(period) >= HELD_FRAMES;
+  }
+
+  hasSettledOn(period: number): boolean {
+    return this.lengthAt(period) >= SETTLED_FRAMES;
+  }
+
+  unsettle(): void {
+    this.length = Math.min(this.length, HELD_FRAMES);
   }
 
   /** Call once a frame. */
