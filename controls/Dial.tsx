@@ -40,7 +40,7 @@ function bandPath(toleranceCents: number) {
   return `M${from.x} ${from.y}A${radius} ${radius} 0 0 1 ${to.x} ${to.y}`;
 }
 
-export interface Needle {
+interface Needle {
   /** Null hides the needle. */
   cents: SharedValue<number | null>;
   verdict: SharedValue<Verdict>;

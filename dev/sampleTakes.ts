@@ -21,6 +21,15 @@ const NOTE_MS = 900;
 /** This player's habits, in cents from C. */
 const LEANS = [1, -7, 0, 6, 1, 8, -13, -1, -6, 0, 4, 5];
 
+const COMBINED = changeSetup(DEFAULT_SETUP, {
+  tonic: 'Bb',
+  type: 'combined',
+  octaves: 3,
+  mode: 'tempo',
+});
+/** One take is as long as a take can be. */
+const LONGEST = { age: 5, setup: changeSetup(COMBINED, { rounds: 10 }) };
+
 /** Null is a tuner take. */
 const ROUTINE: (ExerciseSetup | null)[] = [
   changeSetup(DEFAULT_SETUP, {
@@ -39,12 +48,7 @@ const ROUTINE: (ExerciseSetup | null)[] = [
     bpm: 72,
   }),
   null,
-  changeSetup(DEFAULT_SETUP, {
-    tonic: 'Bb',
-    type: 'combined',
-    octaves: 3,
-    mode: 'tempo',
-  }),
+  COMBINED,
 ];
 
 const stepsFor = memoize((setup: ExerciseSetup) =>
@@ -54,7 +58,8 @@ const stepsFor = memoize((setup: ExerciseSetup) =>
 /** A plausible take, the same for the same age. They come three a day, with 40 notes on average. */
 export function sampleTake(age: number, now = new Date()): Take {
   const draw = seededDraw(age + 1);
-  const setup = ROUTINE[age % ROUTINE.length];
+  const setup =
+    age === LONGEST.age ? LONGEST.setup : ROUTINE[age % ROUTINE.length];
   const scale = stepsFor(setup ?? DEFAULT_SETUP);
   const steps = setup
     ? scale

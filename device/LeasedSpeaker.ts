@@ -23,7 +23,7 @@ interface OutputContext extends SoundContext {
 }
 
 /** What differs between a phone's output and a browser's. */
-export interface Output<Context extends OutputContext> {
+interface Output<Context extends OutputContext> {
   createContext(): Context;
   resume(context: Context): Promise<void>;
   decode(context: Context, asset: SoundAsset): Promise<SoundBuffer>;

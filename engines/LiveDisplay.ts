@@ -7,7 +7,7 @@ import {
 import type { Verdict } from '../practice/verdict';
 import { Observable } from './Observable';
 
-export interface Readout {
+interface Readout {
   reading: Reading | null;
   twoStrings: boolean;
 }

@@ -2,7 +2,7 @@ import { limitAsync, noop } from 'es-toolkit';
 import type { MicrophoneProblem, MicrophoneSink, Ports } from '../ports';
 import { Observable } from './Observable';
 
-export type MicrophoneStatus = 'closed' | 'asking' | 'open' | MicrophoneProblem;
+type MicrophoneStatus = 'closed' | 'asking' | 'open' | MicrophoneProblem;
 export type MicrophonePorts = Pick<
   Ports,
   'microphone' | 'speaker' | 'foreground'

@@ -11,9 +11,9 @@ import {
 } from '../practice/pro/entitlement';
 import { Observable } from './Observable';
 
-export const ANSWER_TIMEOUT_MS = 10_000;
+const ANSWER_TIMEOUT_MS = 10_000;
 /** Buying and restoring may wait for the player to sign in to the store. */
-export const ERRAND_TIMEOUT_MS = 90_000;
+const ERRAND_TIMEOUT_MS = 90_000;
 
 const OfferingsSchema = v.pipe(
   v.array(

@@ -18,7 +18,7 @@ function byPureFifths(midi: number, name: Spelling, a4Hz: number): number {
   return shiftByCents(hzOfMidi(midi, a4Hz), fifths * FIFTH_EXCESS_CENTS);
 }
 
-export interface Tuning {
+interface Tuning {
   a4Hz: number;
   temperament: Temperament;
 }

@@ -2,7 +2,7 @@ import { limitAsync } from 'es-toolkit';
 import type { Database, SqlCommand, SqlRow, SqlValue } from '../ports';
 import { MIGRATIONS } from './migrations';
 
-export type ArchiveProblem = 'unopened' | 'newer';
+type ArchiveProblem = 'unopened' | 'newer';
 
 /**
  * The database, opened and migrated on first use. One that will not open is

@@ -1,6 +1,6 @@
 import { limitAsync } from 'es-toolkit';
 
-export const RETRY_MS = 5000;
+const RETRY_MS = 5000;
 
 /** Holds each value in memory until it has been written, however many tries that takes. */
 export class Outbox<Value> {

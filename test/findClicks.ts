@@ -4,7 +4,7 @@ const { abs, max } = Math;
 const AUDIBLE = 0.001;
 const SILENCE_BETWEEN_SECONDS = 0.004;
 
-export interface HeardClick {
+interface HeardClick {
   /** Of its first audible sample. */
   seconds: number;
   peak: number;

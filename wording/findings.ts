@@ -48,9 +48,9 @@ export function findingText(finding: Finding, take: Take): string {
       )}.`;
     }
     case 'furthest':
-      return `No habit stands out. The furthest off was ${writtenNote(
+      return `No habit stands out. Furthest off, ${writtenNote(
         finding.spelling,
-      )}, ${centsOff(finding.cents)}.`;
+      )} ${was} ${centsOff(finding.cents)}.`;
     case 'clean':
       return `A clean take: every note ${within}.`;
     case 'cleanWithGaps':

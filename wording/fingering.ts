@@ -23,7 +23,7 @@ export const POSITION_CHOICES = POSITIONS.map(value => ({
 const ordinalWord = (number: number) => ORDINAL_WORDS[number - 1];
 
 /** "D string, low 2nd finger", "A string, open". */
-export function fingering(
+function fingering(
   { string, finger, placement }: Spot,
   count = ordinal,
 ): string {

@@ -12,7 +12,7 @@ import {
 } from '../sound/holdSpeaker';
 import { ClickTrack } from './ClickTrack';
 
-export interface MetronomeState {
+interface MetronomeState {
   readonly running: boolean;
   /** What is sounding, not what is booked. Bars and beats count from 0. */
   readonly beat: Readonly<Pick<Beat, 'bar' | 'beat' | 'bpm' | 'silent'>> | null;

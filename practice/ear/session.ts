@@ -9,7 +9,7 @@ export interface EarAnswer {
   cents: number | null;
 }
 
-export type EarOutcome = 'correct' | 'wrongOctave' | 'incorrect';
+type EarOutcome = 'correct' | 'wrongOctave' | 'incorrect';
 
 /** The nearest note, so that an answer is right within 50 cents. */
 export function playedAnswer(hz: number, a4Hz: number): EarAnswer {

@@ -8,7 +8,7 @@ const STEADY_CENTS = 5;
 const SETTLED_FRAMES = 10;
 const SETTLED_CENTS = 5;
 
-export interface Landing {
+interface Landing {
   frame: number;
   cents: number;
 }

@@ -13,7 +13,7 @@ test.each([
   ['D4:missed', ['None of the expected notes was heard.']],
   [
     'D4 F#4:-15 A4 F#4:-17',
-    ['No habit stands out. The furthest off was F♯4, 17 cents flat.'],
+    ['No habit stands out. Furthest off, F♯4 was 17 cents flat.'],
   ],
   [
     'F#4:-15 F#4:-14 F#4:-16 F#4:-15',

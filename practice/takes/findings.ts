@@ -16,7 +16,7 @@ const SLIDE_SHARE = 1 / 3;
 const CLEAR_CENTS = 6;
 const MOST_FINDINGS = 2;
 
-export type Side = 'sharp' | 'flat';
+type Side = 'sharp' | 'flat';
 const SIDES = ['flat', 'sharp'] as const;
 
 /** It happened `times` out of `chances`, by `cents` on average. */

@@ -30,7 +30,7 @@ export function judgedNotes(take: Take): JudgedNote[] {
   });
 }
 
-export interface TakeFigures {
+interface TakeFigures {
   judged: number;
   inTune: number;
   /** Mean absolute cents. */

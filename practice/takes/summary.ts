@@ -2,7 +2,7 @@ import { groupBy, range, round, sumBy } from 'es-toolkit';
 import { figuresOf, judgedCents, judgedNotes } from './review';
 import type { Take, TakeHeader } from './take';
 
-export const STRIP_BARS = 14;
+const STRIP_BARS = 14;
 
 /** How one pitch went in one take. */
 export type PitchTotal = [midi: number, count: number, centsSum: number];

@@ -57,8 +57,8 @@ test('a bar far along the chart brings its row into view, under the chart', asyn
   await page.goto('/?plan=pro&takes=6');
   await app.tap('Takes', /^B flat major/);
   await app.control(/^Note 1,/).hover();
-  await page.mouse.wheel(5000, 0);
-  await app.tap(/^Note 60,/);
+  await page.mouse.wheel(20_000, 0);
+  await app.tap(/^Note 618,/);
   await expect(app.control('As played')).toBeInViewport({ ratio: 1 });
-  await expect(app.control(/^Note 60,/)).toBeInViewport({ ratio: 1 });
+  await expect(app.control(/^Note 618,/)).toBeInViewport({ ratio: 1 });
 });
