@@ -1,4 +1,5 @@
 import type { Entitlement, ProductType } from './practice/pro/entitlement';
+import type { Settings } from './practice/settings';
 
 export type Unsubscribe = () => void;
 
@@ -12,6 +13,8 @@ export interface Ports {
   foreground: Foreground;
   screenReader: ScreenReader;
   textSize: TextSize;
+  /** Has the system's own bars and dialogs follow the chosen theme. */
+  shareTheme(theme: Settings['theme']): void;
   keepAwake(on: boolean): void;
   openSystemSettings(): void;
   hideSplash(): void;

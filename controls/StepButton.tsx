@@ -46,6 +46,7 @@ export function StepButton({
     <Button
       aria-label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label}`}
       icon={direction > 0 ? 'plus' : 'minus'}
+      accessibilityValue={{ text: String(value) }}
       disabled={atLimit}
       locked={locked}
       delayLongPress={HOLD_MS}

@@ -47,6 +47,7 @@ export function createBrowserPorts(
       scale: () => (options.text ?? 100) / 100,
       subscribe: () => noop,
     },
+    shareTheme: noop,
     keepAwake: noop,
     openSystemSettings: () =>
       console.info("Allow the microphone in the browser's site settings."),

@@ -13,7 +13,7 @@ import type { Take } from '../practice/takes/take';
 import { exerciseNote } from '../practice/takes/takeNote';
 import { Archive } from '../storage/Archive';
 import { putTake } from '../storage/takeTables';
-import { seededDraw } from '../test/signals';
+import { seededDraw } from './signals';
 
 const HOURS_APART = 8;
 const TUNER_NOTES = 40;

@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { Ports } from '../ports';
 import { AudioSession } from './AudioSession';
@@ -28,6 +28,8 @@ export function createPhonePorts(): Ports {
     foreground,
     screenReader: createScreenReader(),
     textSize,
+    shareTheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     keepAwake: on => (on ? activateKeepAwake() : deactivateKeepAwake()),
     openSystemSettings: () => Linking.openSettings(),
     hideSplash: () => BootSplash.hide({ fade: true }),

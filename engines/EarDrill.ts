@@ -48,7 +48,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
   constructor(
     private readonly engines: Engines,
     readonly questions: readonly EarQuestion[],
-    private readonly settings: Pick<Settings, 'a4Hz' | 'sound'>,
+    private readonly settings: () => Pick<Settings, 'a4Hz' | 'sound'>,
   ) {
     super({ phase: 'reference', index: 0, asked: false, answers: [] });
   }
@@ -68,6 +68,8 @@ export class EarDrill extends Observable<DrillState> implements Ear {
     ];
     if (this.isAsking) {
       this.replay();
+    } else {
+      this.moveOnIfPlayed();
     }
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
@@ -95,17 +97,11 @@ export class EarDrill extends Observable<DrillState> implements Ear {
       phase: 'feedback',
       answers: [...this.state.answers, answer],
     });
-    const correct = answer?.midi === this.question.target.midi;
-    const played = typeof answer?.cents === 'number';
-    if (!(played && correct)) {
+    // A right answer on the violin is still sounding, and needs no echo.
+    if (answer?.midi !== this.question.target.midi || answer.cents === null) {
       this.sound(this.question.target.midi);
     }
-    if (played) {
-      this.moveOn = setTimeout(
-        () => this.next(),
-        correct ? LOOK_MS.correct : LOOK_MS.incorrect,
-      );
-    }
+    this.moveOnIfPlayed();
     if (this.state.answers.length === this.questions.length) {
       this.store();
     }
@@ -134,7 +130,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
       this.tracker.push(frame);
       const hz = this.tracker.steadyHz();
       if (hz !== null) {
-        this.answer(playedAnswer(hz, this.settings.a4Hz));
+        this.answer(playedAnswer(hz, this.settings().a4Hz));
       }
     }
   }
@@ -149,6 +145,17 @@ export class EarDrill extends Observable<DrillState> implements Ear {
 
   private get isAsking(): boolean {
     return this.state.answers.length === this.state.index;
+  }
+
+  private moveOnIfPlayed(): void {
+    const answer = this.state.answers[this.state.index];
+    if (answer && answer.cents !== null) {
+      const correct = answer.midi === this.question.target.midi;
+      this.moveOn = setTimeout(
+        () => this.next(),
+        correct ? LOOK_MS.correct : LOOK_MS.incorrect,
+      );
+    }
   }
 
   private afterSound(): void {
@@ -166,7 +173,7 @@ export class EarDrill extends Observable<DrillState> implements Ear {
   }
 
   private sound(midi: number): void {
-    const { a4Hz, sound } = this.settings;
+    const { a4Hz, sound } = this.settings();
     this.engines.player.play({
       hz: [hzOfMidi(midi, a4Hz)],
       sound,

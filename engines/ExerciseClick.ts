@@ -1,9 +1,11 @@
 import type { ExerciseSetup } from '../practice/exercise/setup';
+import type { ExerciseStep } from '../practice/exercise/step';
 import { DEFAULT_METRONOME } from '../practice/metronome/settings';
-import { beatSeconds } from '../practice/metronome/timeline';
+import { beatSeconds, type Beat } from '../practice/metronome/timeline';
+import { beatOfEachStep, BEATS_PER_BAR } from '../practice/run/beatOfEachStep';
+import { cueAt, type Cue } from '../practice/run/cue';
 import type { Metronome } from './metronome/Metronome';
 
-const COUNT_IN_BEATS = 4;
 const BEFORE_COUNT_IN_SECONDS = 0.7;
 /** With no count-in there is still time to lift the bow. */
 const LIFT_BOW_SECONDS = 2.5;
@@ -12,14 +14,17 @@ const ESTIMATE_SECONDS = 1;
 /** The click of an exercise in tempo, and where its beats fall among the microphone's frames. */
 export class ExerciseClick {
   private readonly countInBeats: number;
+  private readonly noteBeats: number[];
   private latest = -Infinity;
   private estimateDue = 0;
 
   constructor(
     private readonly metronome: Metronome,
     private readonly setup: ExerciseSetup,
+    steps: readonly ExerciseStep[],
   ) {
-    this.countInBeats = setup.countIn ? COUNT_IN_BEATS : 0;
+    this.noteBeats = beatOfEachStep(steps);
+    this.countInBeats = setup.countIn ? BEATS_PER_BAR : 0;
   }
 
   start(): void {
@@ -27,13 +32,20 @@ export class ExerciseClick {
       {
         ...DEFAULT_METRONOME,
         bpm: this.setup.bpm,
-        beatsPerBar: COUNT_IN_BEATS,
+        beatsPerBar: BEATS_PER_BAR,
       },
       {
         leadSeconds: this.setup.countIn
           ? BEFORE_COUNT_IN_SECONDS
           : LIFT_BOW_SECONDS,
       },
+    );
+  }
+
+  cueAt({ bar, beat }: Pick<Beat, 'bar' | 'beat'>): Cue | null {
+    return cueAt(
+      bar * BEATS_PER_BAR + beat - this.countInBeats,
+      this.noteBeats,
     );
   }
 

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../ports';
 import { stepsOf } from '../practice/exercise/sequence';
 import type { ExerciseSetup } from '../practice/exercise/setup';
 import type { ExerciseStep } from '../practice/exercise/step';
+import type { Cue } from '../practice/run/cue';
 import { nearerTargetHz } from '../practice/run/nearerTargetHz';
 import { OwnPaceRun } from '../practice/run/OwnPaceRun';
 import { TempoRun } from '../practice/run/TempoRun';
@@ -15,6 +16,7 @@ import { ExerciseClick } from './ExerciseClick';
 import type { Ear, Listener } from './Listener';
 import { LiveDisplay } from './LiveDisplay';
 import type { Metronome } from './metronome/Metronome';
+import type { ReadingAnnouncer } from './ReadingAnnouncer';
 
 /** For this long after its turn, a note that still sounds is not shown as a wrong one. */
 const LINGER_SECONDS = { free: 2, tempo: 0.3 };
@@ -24,12 +26,12 @@ export type RunEnding = 'finished' | 'stopped' | 'interrupted';
 export interface RunProgress {
   /** The index of the expected step. */
   position: number;
-  /** The beat of the count-in, 0 while the bow is lifted, and null once the notes begin. */
-  countIn: number | null;
+  cue: Cue | null;
   ending: RunEnding | null;
 }
 
 interface Engines {
+  announcer: ReadingAnnouncer;
   listener: Listener;
   takes: TakeLibrary;
   metronome: Metronome;
@@ -82,6 +84,8 @@ export class ExerciseRunner implements Ear {
       if (firstBeat !== null) {
         this.run.place(firstBeat);
       }
+    } else {
+      this.engines.announcer.follow(this.meter.reading, frame.time);
     }
     this.time = frame.time;
     this.meter.push(frame);
@@ -141,7 +145,7 @@ export class ExerciseRunner implements Ear {
 
   private startClick(): ExerciseClick {
     const { metronome, exerciseMetronome } = this.engines;
-    const click = new ExerciseClick(exerciseMetronome, this.setup);
+    const click = new ExerciseClick(exerciseMetronome, this.setup, this.steps);
     metronome.stop();
     click.start();
     this.undo.push(
@@ -150,8 +154,7 @@ export class ExerciseRunner implements Ear {
         if (!running) {
           this.end('interrupted');
         } else if (beat) {
-          const counting = this.setup.countIn && beat.bar === 0;
-          this.report({ countIn: counting ? beat.beat + 1 : null });
+          this.report({ cue: click.cueAt(beat) });
         }
       }),
       () => exerciseMetronome.stop(),

@@ -36,7 +36,7 @@ export class TakeRecorder extends Observable<Recording> implements Ear {
       temperament: 'equal',
     });
     this.tracker = new NoteTracker(heard => {
-      this.draft.add(tunerNote(heard, this.state.notes.length, settings.a4Hz));
+      this.draft.add(tunerNote(heard, this.state.notes.length, settings));
       this.publish({ ...this.state, notes: this.draft.take.notes });
     });
     this.stopListening = listener.listen(this);

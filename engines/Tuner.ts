@@ -3,32 +3,31 @@ import type { PitchFrame } from '../pitch/frame';
 import type { ScreenReader } from '../ports';
 import type { Settings } from '../practice/settings';
 import { Meter } from '../practice/tuner/Meter';
-import { SettledReadings } from '../practice/tuner/SettledReadings';
 import {
   StringTuning,
   UNTOUCHED_STRINGS,
   type Strings,
 } from '../practice/tuner/StringTuning';
-import { spokenReading } from '../wording/readings';
 import type { Ear } from './Listener';
 import { LiveDisplay } from './LiveDisplay';
 import { Observable } from './Observable';
+import { ReadingAnnouncer } from './ReadingAnnouncer';
 
 /** All that the Tuner screen makes of a frame. Its own state is that of the four strings. */
 export class Tuner extends Observable<Strings> implements Ear {
   readonly display = new LiveDisplay();
   private byEar = false;
   private readonly tuning: StringTuning;
-  private readonly settled = new SettledReadings();
+  private readonly announcer: ReadingAnnouncer;
   private meter: Meter;
 
-  constructor(settings: Settings, private readonly screenReader: ScreenReader) {
+  constructor(settings: Settings, screenReader: ScreenReader) {
     super(UNTOUCHED_STRINGS);
+    this.announcer = new ReadingAnnouncer(screenReader, () => this.byEar);
     this.tuning = new StringTuning(settings);
     this.meter = new Meter(settings, this.tuning.aim);
   }
 
-  /** By ear the needle is hidden, so the screen reader gives nothing away either. */
   configure(settings: Settings, byEar = false): void {
     this.byEar = byEar;
     this.tuning.configure(settings);
@@ -47,13 +46,7 @@ export class Tuner extends Observable<Strings> implements Ear {
     this.tuning.follow(reading, frame.time);
     this.publish(this.tuning.strings);
     this.display.show(this.meter, frame.time);
-    if (
-      !this.byEar &&
-      this.screenReader.isOn() &&
-      this.settled.isNews(reading, frame.time)
-    ) {
-      this.screenReader.announce(spokenReading(reading));
-    }
+    this.announcer.follow(reading, frame.time);
   }
 
   onBreak(): void {

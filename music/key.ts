@@ -1,5 +1,5 @@
 import { Key as Keys, Note, Scale } from 'tonal';
-import type { Spelling } from './spelling';
+import { spellWithoutKey, type Spelling } from './spelling';
 
 export type Mode = 'major' | 'minor';
 
@@ -41,4 +41,20 @@ export function spellInKey(midi: number, key: Key): Spelling | null {
     degree => Note.chroma(degree) === midi % 12,
   );
   return name ? Note.enharmonic(Note.fromMidi(midi), name) : null;
+}
+
+/** A note played for the expected one. Outside the key, a near miss keeps its letter: A♯ for A. */
+export function spellStray(
+  midi: number,
+  expected: Spelling,
+  key: Key | null,
+): Spelling {
+  const { letter, oct } = Note.get(expected);
+  const sameLetter = ['b', '', '#']
+    .map(sign => `${letter}${sign}${oct}`)
+    .find(name => Note.midi(name) === midi);
+  return (
+    (key && spellInKey(midi, key)) ??
+    Note.simplify(sameLetter ?? spellWithoutKey(midi))
+  );
 }

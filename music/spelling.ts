@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import { Interval, Note } from 'tonal';
 
 /** A note in tonal's notation, with or without its octave: `F#4`, `Bb`, `F##5`. */
 export type Spelling = string;
@@ -19,4 +19,17 @@ export function lettersAbove(from: Spelling, note: Spelling): number {
     return step + 7 * oct;
   });
   return high - low;
+}
+
+/** With no key, two notes are named so that their interval is a plain one: G♯ with D♯, not E♭. */
+export function spellTogether(low: Spelling, high: Spelling): Spelling[] {
+  const pairs = [
+    [low, high],
+    [low, Note.enharmonic(high)],
+    [Note.enharmonic(low), high],
+  ];
+  return (
+    pairs.find(([from, to]) => /[PMm]/.test(Interval.distance(from, to))) ??
+    pairs[0]
+  );
 }

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { correlated } from '../test/correlated';
-import { bowed, harmonicTone, mix, noise, silence } from '../test/signals';
+import { bowed, harmonicTone, mix, noise, silence } from '../dev/signals';
 import { Candidates } from './Candidates';
 import { SAME_NOTE, Streak } from './Streak';
 

@@ -1,5 +1,5 @@
 import { correlated } from '../test/correlated';
-import { bowed, harmonicTone, silence } from '../test/signals';
+import { bowed, harmonicTone, silence } from '../dev/signals';
 
 test("a sine's curves are all its cosine", () => {
   const { correlator } = correlated(harmonicTone(500, 0.2, [1]));

@@ -1,5 +1,5 @@
 import { correlated } from '../test/correlated';
-import { harmonicTone } from '../test/signals';
+import { harmonicTone } from '../dev/signals';
 import { Decimator } from './Decimator';
 
 function gainDb(hz: number, sampleRate: number): number {

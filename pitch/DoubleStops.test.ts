@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { correlated } from '../test/correlated';
-import { bowed, mix, noise } from '../test/signals';
+import { bowed, mix, noise } from '../dev/signals';
 import { DoubleStops } from './DoubleStops';
 import { SAME_NOTE, Streak } from './Streak';
 

@@ -1,4 +1,4 @@
-import { harmonicTone, SAMPLE_RATE } from '../test/signals';
+import { harmonicTone, SAMPLE_RATE } from '../dev/signals';
 import { Partials } from './Partials';
 
 const partials = new Partials(

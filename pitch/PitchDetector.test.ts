@@ -13,7 +13,7 @@ import {
   SAMPLE_RATE,
   silence,
   vibrato,
-} from '../test/signals';
+} from '../dev/signals';
 import type { PitchFrame } from './frame';
 import { PitchDetector } from './PitchDetector';
 

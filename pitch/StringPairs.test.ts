@@ -1,5 +1,5 @@
 import { correlated } from '../test/correlated';
-import { bowed, harmonicTone, mix } from '../test/signals';
+import { bowed, harmonicTone, mix } from '../dev/signals';
 import { BOTH_STRINGS, StringPairs } from './StringPairs';
 
 const COMMON_HZ = 210;

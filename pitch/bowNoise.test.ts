@@ -1,5 +1,5 @@
 import { correlated } from '../test/correlated';
-import { bowed, harmonicTone, mix, noise } from '../test/signals';
+import { bowed, harmonicTone, mix, noise } from '../dev/signals';
 import { heightAboveBowNoise } from './bowNoise';
 
 function heights(hz: number, beside: Float32Array) {

@@ -1,6 +1,6 @@
 import { centsFrom } from '../music/frequency';
 import { correlated } from '../test/correlated';
-import { bowed, harmonicTone } from '../test/signals';
+import { bowed, harmonicTone } from '../dev/signals';
 import { refinePeriod } from './refinePeriod';
 
 function refined(signal: Float32Array, roughHz: number) {

@@ -15,11 +15,14 @@ export const runSlice = createSlice({
     lastSetupLoaded(run, { payload }: PayloadAction<ExerciseSetup>) {
       run.lastSetup = payload;
     },
-    runStarted: (_, { payload: setup }: PayloadAction<ExerciseSetup>) => ({
+    runStarted: (
+      _,
+      { payload: setup }: PayloadAction<ExerciseSetup>,
+    ): RunState => ({
       lastSetup: setup,
       progress: {
         position: 0,
-        countIn: setup.mode === 'tempo' ? 0 : null,
+        cue: setup.mode === 'tempo' ? { kind: 'ready' } : null,
         ending: null,
       },
     }),

@@ -34,8 +34,8 @@ export function createServices(ports: Ports) {
     archive,
     preferences: new Records(ports.preferences, notSaved),
     records: new Records(databaseShelf(archive), notArchived),
-    takes: new TakeLibrary(archive, notArchived),
-    earSessions: new EarSessions(archive, notArchived),
+    takes: new TakeLibrary(archive, notSaved),
+    earSessions: new EarSessions(archive, notSaved),
     shop: new Shop(
       ports.billing,
       answer => store.dispatch(storeAnswered(cacheAnswer(answer, new Date()))),

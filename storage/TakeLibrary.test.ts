@@ -33,21 +33,27 @@ test('a take comes back whole, and its text stays text', async () => {
   expect(await everyTake(libraryOver(database))).toEqual(takes);
 });
 
-test('the previous take is the last of the same setup with a note to compare', async () => {
+test('the previous take is the last complete one of the same setup with a note to compare', async () => {
   const library = libraryOver(newDatabase());
   const takes = [
     ['G3:9', DEFAULT_SETUP],
     ['G3:7', DEFAULT_SETUP],
     ['G3:missed', DEFAULT_SETUP],
     ['G3:5', { ...DEFAULT_SETUP, id: 'another' }],
+    ['G3:4', DEFAULT_SETUP, 'partial'],
     ['G3:3', DEFAULT_SETUP],
-  ].map(([played, setup], day) =>
-    madeTake(played, { id: `${day}`, createdAt: `2027-01-1${day}`, setup }),
+  ].map(([played, setup, status = 'complete'], day) =>
+    madeTake(played, {
+      id: `${day}`,
+      createdAt: `2027-01-1${day}`,
+      setup,
+      status,
+    }),
   );
   takes.forEach(take => library.save(take));
-  expect(await library.previous(takes[4])).toEqual(takes[1]);
+  expect(await library.previous(takes[5])).toEqual(takes[1]);
   await settle();
-  expect(await library.previous(takes[4])).toEqual(takes[1]);
+  expect(await library.previous(takes[5])).toEqual(takes[1]);
   expect(await library.previous(takes[0])).toBeNull();
 });
 

@@ -99,17 +99,19 @@ export class TakeLibrary {
     });
   }
 
-  /** The last take of the same setup that has anything to compare. */
+  /** The last complete take of the same setup that has anything to compare. */
   async previous({ setup, createdAt }: TakeHeader): Promise<Take | null> {
     if (setup === null) {
       return null;
     }
     const [found] = await this.newestFirst({
-      where: "setup ->> 'id' = ? AND createdAt < ? AND meanCents IS NOT NULL",
+      where:
+        "setup ->> 'id' = ? AND createdAt < ? AND status = 'complete' AND meanCents IS NOT NULL",
       parameters: [setup.id, createdAt],
       matches: take =>
         take.setup?.id === setup.id &&
         take.createdAt < createdAt &&
+        take.status === 'complete' &&
         take.meanCents !== null,
       limit: 1,
     });

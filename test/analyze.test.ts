@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { WaveFile } from 'wavefile';
-import { bowed, silence } from './signals';
+import { bowed, silence } from '../dev/signals';
 
 const sampleRate = 22_050;
 const tone = bowed(440, 0.5, { sampleRate });

@@ -1,6 +1,6 @@
 import { Correlator } from '../pitch/Correlator';
 import { Decimator } from '../pitch/Decimator';
-import { SAMPLE_RATE } from './signals';
+import { SAMPLE_RATE } from '../dev/signals';
 
 /** The detector's first two stages after a signal, as input for the later ones. */
 export function correlated(signal: Float32Array, sampleRate = SAMPLE_RATE) {

@@ -5,7 +5,7 @@ import { spellWithoutKey } from '../music/spelling';
 import type { PitchFrame } from '../pitch/frame';
 import { PitchDetector } from '../pitch/PitchDetector';
 import type { ExerciseStep } from '../practice/exercise/step';
-import { SAMPLE_RATE, vibrato, type PitchCurve } from './signals';
+import { SAMPLE_RATE, vibrato, type PitchCurve } from '../dev/signals';
 
 const FRAMES_PER_SECOND = 100;
 

@@ -1,4 +1,9 @@
-import { useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useAppSelector, useServices } from '../state/hooks';
@@ -7,7 +12,7 @@ import { darkPalette, lightPalette } from './palettes';
 const COMPACT_HEIGHT = 740;
 
 export function AppTheme({ children }: { children: ReactNode }) {
-  const { textSize } = useServices().ports;
+  const { textSize, shareTheme } = useServices().ports;
   const choice = useAppSelector(state => state.settings.theme);
   const system = useColorScheme();
   const isDark = (choice === 'system' ? system : choice) === 'dark';
@@ -22,6 +27,7 @@ export function AppTheme({ children }: { children: ReactNode }) {
     }),
     [isDark, isCompact, textScale],
   );
+  useEffect(() => shareTheme(choice), [shareTheme, choice]);
   return (
     <ThemeProvider theme={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

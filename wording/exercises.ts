@@ -4,6 +4,7 @@ import {
   type ExerciseSetup,
   type ScaleType,
 } from '../practice/exercise/setup';
+import type { Cue } from '../practice/run/cue';
 import { counted, dotted } from './figures';
 import { writtenNote } from './notes';
 
@@ -31,6 +32,12 @@ export const DIRECTION_LABELS: Record<ExerciseSetup['direction'], string> = {
 export const MODE_LABELS: Record<ExerciseSetup['mode'], string> = {
   free: 'Own pace',
   tempo: 'Tempo',
+};
+
+export const MODE_RULES: Record<ExerciseSetup['mode'], string> = {
+  free: 'A note moves on once you have held it in tune.',
+  tempo:
+    'One note to a click. Before a pitch repeats, rest until the next bar.',
 };
 
 export const RANGE_PROBLEMS = {
@@ -73,4 +80,10 @@ export function exerciseExtent(setup: ExerciseSetup): string {
     `${writtenNote(lowest)} to ${writtenNote(highest)}`,
     setup.rounds > 1 ? `${notes} in ${setup.rounds} rounds` : notes,
   );
+}
+
+export function cueText(cue: Cue): string {
+  return cue.kind === 'ready'
+    ? 'Get ready'
+    : `${cue.kind === 'rest' ? 'Rest' : 'Count-in'} ${cue.count}`;
 }

@@ -3,6 +3,7 @@ import { isJudgedByLanding } from '../practice/takes/review';
 import type { Take } from '../practice/takes/take';
 import { centsOff, counted } from './figures';
 import { writtenNote } from './notes';
+import { gapText } from './takeNotes';
 
 const about = (cents: number) =>
   `by about ${counted(Math.round(cents), 'cent')}`;
@@ -25,9 +26,9 @@ export function findingText(finding: Finding, take: Take): string {
       )}. Check your tuning.`;
     }
     case 'lean':
-      return `${finding.times} of ${finding.chances} notes were ${
-        finding.side
-      }, ${about(finding.cents)}.`;
+      return `${finding.times} of ${finding.chances} notes ${
+        isJudgedByLanding(take) ? 'landed' : 'were'
+      } ${finding.side}, ${about(finding.cents)}.`;
     case 'note': {
       const { spelling, side, times, chances, cents } = finding;
       return `${writtenNote(
@@ -55,7 +56,13 @@ export function findingText(finding: Finding, take: Take): string {
       return `A clean take: every note ${within}.`;
     case 'cleanWithGaps':
       return `Every right note ${within}.`;
-    case 'nothingJudged':
-      return 'None of the expected notes was heard.';
+    case 'sameWrongNote':
+      return `You ${gapText(finding.note, take)} ${
+        finding.times
+      } times out of ${finding.chances}.`;
+    case 'fewRight':
+      return finding.right === 0
+        ? 'None of the expected notes was heard.'
+        : `Only ${finding.right} of the ${take.notes.length} expected notes came through.`;
   }
 }

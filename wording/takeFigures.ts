@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { figuresOf, isJudgedByLanding } from '../practice/takes/review';
 import type { Take } from '../practice/takes/take';
-import { seconds, signed, type Figure } from './figures';
+import { signed, type Figure } from './figures';
 
 function leanCaption(cents: number): string {
   if (Math.abs(cents) < 1) {
@@ -16,7 +16,13 @@ export function takeFigures(take: Take, previous: Take | null): Figure[] {
   if (figures === null) {
     return [];
   }
-  const before = previous && figuresOf(previous);
+  // A partial take is compared with the same notes of the last one.
+  const before =
+    previous &&
+    figuresOf({
+      ...previous,
+      notes: previous.notes.slice(0, take.notes.length),
+    });
   const byLanding = isJudgedByLanding(take);
   return compact([
     {
@@ -28,8 +34,8 @@ export function takeFigures(take: Take, previous: Take | null): Figure[] {
       caption: byLanding ? 'landed in tune' : 'notes in tune',
     },
     byLanding && {
-      value: seconds(figures.meanSettleMs),
-      caption: 'to settle, mean',
+      value: (figures.meanSettleMs / 1000).toFixed(2),
+      caption: 'seconds to settle, mean',
     },
     {
       value: signed(figures.leanCents, 1),

@@ -1,31 +1,28 @@
 import { Note } from 'tonal';
-import { centsFrom } from '../music/frequency';
-import { spellInKey } from '../music/key';
-import { spellWithoutKey, type Spelling } from '../music/spelling';
-import { keyOf, type ExerciseSetup } from '../practice/exercise/setup';
-import { isJudgedByLanding, judgedCents } from '../practice/takes/review';
+import { spellStray } from '../music/key';
+import { keyOf } from '../practice/exercise/setup';
+import {
+  isJudgedByLanding,
+  judgedCents,
+  semitonesOff,
+} from '../practice/takes/review';
 import type { Take, TakeHeader, TakeNote } from '../practice/takes/take';
 import { wholeCents } from '../practice/verdict';
 import { centsOff, counted, dotted, seconds, signed } from './figures';
 import { aloud, writtenNote } from './notes';
-
-/** The name of a note that the exercise did not ask for. */
-export function spellStray(
-  midi: number,
-  setup: ExerciseSetup | null,
-): Spelling {
-  return (setup && spellInKey(midi, keyOf(setup))) ?? spellWithoutKey(midi);
-}
 
 /** "missed", "skipped" or "played F for F♯", with octaves where names alone would mislead. */
 export function gapText(note: TakeNote, take: TakeHeader): string {
   if (note.measuredHz === null) {
     return note.outcome;
   }
-  // Counted from the target, which a temperament may have moved off its equal pitch.
-  const semitones = Math.round(centsFrom(note.targetHz, note.measuredHz) / 100);
+  const semitones = semitonesOff(note);
   const [played, expected] = [
-    spellStray(note.targetMidi + semitones, take.setup),
+    spellStray(
+      note.targetMidi + semitones,
+      note.spelling,
+      take.setup && keyOf(take.setup),
+    ),
     note.spelling,
   ].map(name =>
     writtenNote(Math.abs(semitones) < 6 ? Note.pitchClass(name) : name),
@@ -60,10 +57,7 @@ export function noteChangeText(
   take: TakeHeader,
   previous: Take,
 ): string {
-  const earlier = previous.notes.at(note.index);
-  if (!earlier) {
-    return 'The last take stopped before this note';
-  }
+  const earlier = previous.notes[note.index];
   const [now, then] = [judgedCents(note, take), judgedCents(earlier, previous)];
   if (then === null) {
     return `Last take: ${gapText(earlier, previous)}`;

@@ -17,6 +17,8 @@ test.each([
 
 test.each([
   ['F#4:-100', 'played F for F♯'],
+  ['A4:100', 'played A♯ for A'],
+  ['E4:100', 'played F for E'],
   ['F#4:60', 'played G for F♯'],
   ['A4:1195', 'played A5 for A4'],
   ['A4:missed', 'missed'],

@@ -9,7 +9,7 @@ import {
   seededDraw,
   silence,
   vibrato,
-} from '../../test/signals';
+} from '../signals';
 
 const HABITS: Record<string, number> = { F: -14, C: 9 };
 

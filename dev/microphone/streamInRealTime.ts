@@ -1,5 +1,5 @@
 import type { MicrophoneSink, Unsubscribe } from '../../ports';
-import { SAMPLE_RATE } from '../../test/signals';
+import { SAMPLE_RATE } from '../signals';
 
 const BUFFER_MS = 10;
 const BUFFER_LENGTH = (SAMPLE_RATE * BUFFER_MS) / 1000;

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { PitchDetector } from '../../pitch/PitchDetector';
 import { FakeSpeaker } from '../../test/fakes/FakeSpeaker';
 import { peakOf, rmsOf } from '../../test/measureSound';
-import { seededDraw, silence } from '../../test/signals';
+import { seededDraw, silence } from '../../dev/signals';
 import { NOTE_PEAK } from '../sound/levels';
 import { clickSounds } from './clickSounds';
 

@@ -6,7 +6,7 @@ import {
   rmsOf,
 } from '../../test/measureSound';
 import { metronomeWith } from '../../test/metronomeWith';
-import { mix } from '../../test/signals';
+import { mix } from '../../dev/signals';
 import { passSeconds, soundPorts } from '../../test/soundPorts';
 import { FakeSpeaker } from '../../test/fakes/FakeSpeaker';
 import { Metronome } from '../metronome/Metronome';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { POSITIONS, spotsOf } from '../../music/fingerboard';
-import { seededDraw } from '../../test/signals';
+import { seededDraw } from '../../dev/signals';
 import { drawQuestions } from './questions';
 import { playedAnswer } from './session';
 

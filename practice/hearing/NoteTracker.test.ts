@@ -11,7 +11,7 @@ import {
   idealFrames,
   type Sound,
 } from '../../test/playing';
-import { vibrato } from '../../test/signals';
+import { vibrato } from '../../dev/signals';
 import { NoteTracker, type HeardNote } from './NoteTracker';
 
 function track(frames: PitchFrame[]) {

@@ -10,7 +10,7 @@ import {
   hzOf,
   idealFrames,
 } from '../../test/playing';
-import { bowed, vibrato } from '../../test/signals';
+import { bowed, vibrato } from '../../dev/signals';
 import { NoteTracker, type HeardNote } from './NoteTracker';
 
 function notesIn(frames: PitchFrame[]): HeardNote[] {

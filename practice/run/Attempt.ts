@@ -1,9 +1,10 @@
 import { median, takeRightWhile } from 'es-toolkit';
 import { centsFrom, shiftByCents } from '../../music/frequency';
+import { openStringAt } from '../../music/strings';
 import type { ExerciseStep } from '../exercise/step';
 import { describeNote } from '../hearing/describeNote';
 import type { HeardNote } from '../hearing/heardNote';
-import { HELD_SECONDS } from '../hearing/kindOfSound';
+import { HELD_SECONDS, kindOfSound } from '../hearing/kindOfSound';
 import { separateVibrato, shapeOf } from '../hearing/pitchShape';
 import { findLanding } from '../hearing/steadiness';
 import {
@@ -21,17 +22,22 @@ const TRY_CENTS = 75;
 /** A player's tries at one expected note, from first arriving at it to holding it in tune. */
 export class Attempt {
   private readonly tries: Stretch[] = [];
+  private wrongNote: Stretch | undefined;
 
   constructor(
     private readonly step: ExerciseStep,
     private readonly previous: ExerciseStep | undefined,
     private readonly toleranceCents: number,
+    /** When the note was asked for. */
+    private readonly since: number,
   ) {}
 
-  /** Keeps a stretch that has ended, if it was aimed at this note. */
+  /** Keeps a stretch that has ended, if it was aimed at this note or played in its place. */
   consider(stretch: Stretch): void {
     if (this.landingOf(separateVibrato(stretch.cents).centreLine)) {
       this.tries.push(stretch);
+    } else if (this.tries.length === 0 && this.isWrongNote(stretch)) {
+      this.wrongNote ??= stretch;
     }
   }
 
@@ -47,6 +53,10 @@ export class Attempt {
 
   /** The note's pitch is that of the hold, but its landing and time to settle go back to the first try. */
   describe(lastTry: Stretch, hold: number[], origin: number): HeardNote {
+    if (this.wrongNote) {
+      // Putting it right lets the run go on, but does not make the take clean.
+      return describeNote(this.wrongNote, shapeOf(this.wrongNote), origin);
+    }
     const whole = joinStretches([...this.tries, lastTry]);
     const shape = shapeOf(whole);
     const centre = median(hold);
@@ -59,6 +69,19 @@ export class Attempt {
       landing: landing.cents,
       settleFrames: Math.max(0, holdFrom - landing.frame),
     });
+  }
+
+  /** Going back to the previous note, or checking against an open string, is good practice. */
+  private isWrongNote(stretch: Stretch): boolean {
+    const shape = shapeOf(stretch);
+    const midi =
+      this.step.midi + Math.round(centsOff(this.step, shape.centre) / 100);
+    return (
+      stretch.start >= this.since &&
+      kindOfSound(stretch, shape) === 'held' &&
+      ![this.step.midi, this.previous?.midi].includes(midi) &&
+      !openStringAt(midi)
+    );
   }
 
   private landingOf(centreLine: readonly number[]) {

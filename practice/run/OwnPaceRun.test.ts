@@ -10,7 +10,7 @@ import {
   stepsOf,
   type Sound,
 } from '../../test/playing';
-import { bowed, join } from '../../test/signals';
+import { bowed, join } from '../../dev/signals';
 import type { TakeNote } from '../takes/take';
 import { OwnPaceRun } from './OwnPaceRun';
 
@@ -106,12 +106,12 @@ describe('landing and time to settle', () => {
     expectWithin(note.settleMs, 700, 30);
   });
 
-  test('leave out the previous note bowed again, a wrong note and a slide', () => {
+  test('leave out the previous note bowed again, an open string and a slide', () => {
     const [, note] = start(stepsOf(71, 72)).play(
       [hzOf(71), 0.4],
       [null, 0.2],
       [hzOf(71, 30), 0.4],
-      [hzOf(74), 0.4],
+      [hzOf(76), 0.4],
       [time => hzOf(74, -800 * time), 0.25],
       [hzOf(72), 0.4],
     );

@@ -97,6 +97,7 @@ export class OwnPaceRun implements Run {
       steps[this.position],
       steps[this.position - 1],
       toleranceCents,
+      this.splitter.now,
     );
   }
 }

@@ -14,7 +14,7 @@ import {
   type Fingering,
   type Sound,
 } from '../../test/playing';
-import { bowed, join, mix, noise, silence } from '../../test/signals';
+import { bowed, join, mix, noise, silence } from '../../dev/signals';
 import type { TakeNote } from '../takes/take';
 import { beatOfEachStep } from './beatOfEachStep';
 import { TempoRun } from './TempoRun';

@@ -1,6 +1,6 @@
 import type { ExerciseStep } from '../exercise/step';
 
-const BEATS_PER_BAR = 4;
+export const BEATS_PER_BAR = 4;
 
 /** A note to a beat, from beat 0. A pitch that repeats at a join waits for the bar line. */
 export function beatOfEachStep(steps: readonly ExerciseStep[]): number[] {

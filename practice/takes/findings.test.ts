@@ -9,7 +9,25 @@ const said = take =>
 
 test.each([
   ['D4 E4:5 F#4:-5', ['A clean take: every note was within 5 cents.']],
-  ['D4 E4:missed F#4:-100', ['Every right note was within 5 cents.']],
+  ['D4 E4:missed F#4:-100 G4', ['Every right note was within 5 cents.']],
+  [
+    'D4 E4:missed F#4:missed',
+    [
+      'Only 1 of the 3 expected notes came through.',
+      'Every right note was within 5 cents.',
+    ],
+  ],
+  [
+    'D4 F#4:-100 A4 F#5:-98 A4 F#4:-100 F#4',
+    [
+      'You played F for F♯ 3 times out of 4.',
+      'Every right note was within 5 cents.',
+    ],
+  ],
+  [
+    'D4 E4:-25 F#4:-25 G4 A4 B4:-25 C#5:-25 D5',
+    ['4 of 8 notes were flat, by about 25 cents.'],
+  ],
   ['D4:missed', ['None of the expected notes was heard.']],
   [
     'D4 F#4:-15 A4 F#4:-17',
@@ -59,6 +77,11 @@ test('at own pace the landings are judged, and never blamed on the tuning', () =
     '6 of 6 notes landed low and slid up, by about 21 cents.',
     'B4 landed flat 3 times out of 3, by about 30 cents.',
   ]);
+});
+
+test('at own pace a lean is told even when the corrections were small', () => {
+  const take = madeTake('G3:-4:-9 D4:-4:-9 A4:-4:-9', { setup: DEFAULT_SETUP });
+  expect(said(take)).toEqual(['3 of 3 notes landed flat, by about 9 cents.']);
 });
 
 test('any take gets one or two findings, and every habit has three notes behind it', () => {

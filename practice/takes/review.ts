@@ -1,4 +1,5 @@
 import { countBy, isNotNil, mean, meanBy } from 'es-toolkit';
+import { centsFrom } from '../../music/frequency';
 import { verdictOf, type Verdict } from '../verdict';
 import type { Take, TakeHeader, TakeNote } from './take';
 
@@ -13,6 +14,11 @@ export function isJudgedByLanding({ setup }: TakeHeader): boolean {
 /** The cents that a note is judged by. Null for a wrong, missed or skipped one. */
 export function judgedCents(note: TakeNote, take: TakeHeader): number | null {
   return isJudgedByLanding(take) ? note.landingCents : note.cents;
+}
+
+/** Counted from the target, which a temperament may have moved off its equal pitch. */
+export function semitonesOff({ targetHz, measuredHz }: TakeNote): number {
+  return Math.round(centsFrom(targetHz, measuredHz ?? targetHz) / 100);
 }
 
 export interface JudgedNote {

@@ -17,7 +17,7 @@ const heard: HeardNote = {
 const [fSharp, g] = stepsOf(66, 67);
 
 test('a tuner note is judged against the nearest note, in rounded figures', () => {
-  expect(tunerNote(heard, 3, 440)).toEqual({
+  expect(tunerNote(heard, 3, { a4Hz: 440 })).toEqual({
     index: 3,
     round: 1,
     outcome: 'played',
@@ -40,7 +40,7 @@ test('a tuner note is judged against the nearest note, in rounded figures', () =
 test('a tuner note is within 50 cents at any A4, and its figures agree', () => {
   fc.assert(
     fc.property(between(150, 4600), between(415, 466), (measuredHz, a4Hz) => {
-      const note = tunerNote({ ...heard, measuredHz }, 0, a4Hz);
+      const note = tunerNote({ ...heard, measuredHz }, 0, { a4Hz });
       expectWithin(note.cents, 0, 50);
       expectWithin(note.cents, centsFrom(note.targetHz, note.measuredHz!), 0.2);
     }),

@@ -1,9 +1,11 @@
 import { round } from 'es-toolkit';
-import { centsFrom, hzOfMidi, midiOfHz } from '../../music/frequency';
+import { centsFrom, midiOfHz } from '../../music/frequency';
 import { spellWithoutKey } from '../../music/spelling';
+import { keylessHz } from '../../music/strings';
 import type { ExerciseStep } from '../exercise/step';
 import type { HeardNote } from '../hearing/heardNote';
 import { nearerTargetHz } from '../run/nearerTargetHz';
+import type { Settings } from '../settings';
 import type { TakeNote } from './take';
 
 /** Further from its target than this, a note is another note. */
@@ -30,18 +32,18 @@ function placeInTake(step: ExerciseStep, index: number) {
   };
 }
 
-/** Judges a note against the nearest equal-tempered one. */
+/** Judges a note against the nearest one, as the needle does. */
 export function tunerNote(
   heard: HeardNote,
   index: number,
-  a4Hz: number,
+  tuning: Pick<Settings, 'a4Hz' | 'pureFifths'>,
 ): TakeNote {
-  const midi = Math.round(midiOfHz(heard.measuredHz, a4Hz));
+  const midi = Math.round(midiOfHz(heard.measuredHz, tuning.a4Hz));
   return exerciseNote(heard, index, {
     round: 1,
     midi,
     spelling: spellWithoutKey(midi),
-    targetsHz: [hzOfMidi(midi, a4Hz)],
+    targetsHz: [keylessHz(midi, tuning)],
   });
 }
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { groupBy, range, sumBy } from 'es-toolkit';
-import { HABIT_EVIDENCE } from './findings';
+import { HABIT_EVIDENCE } from './habits';
 import type { TakeSummary } from './summary';
 
 export const TENDENCY_DAYS = 30;

@@ -1,5 +1,7 @@
-import { centsFrom, hzOfMidi } from '../../music/frequency';
+import { centsFrom } from '../../music/frequency';
 import {
+  keylessHz,
+  OPEN_STRINGS,
   openStringAt,
   openStringHz,
   type OpenString,
@@ -29,13 +31,20 @@ export const UNTOUCHED_STRINGS: Strings = {
 type TuningSettings = Pick<Settings, 'a4Hz' | 'pureFifths' | 'toleranceCents'>;
 
 /** Pure fifths are only 2 cents from equal ones, so a string is held closer to them. */
-export function bandCents(
-  string: OpenString | null,
+function bandCents(
+  midi: number,
   { pureFifths, toleranceCents }: TuningSettings,
 ): number {
-  return string && pureFifths
+  return pureFifths && openStringAt(midi)
     ? Math.min(PURE_TOLERANCE_CENTS, toleranceCents)
     : toleranceCents;
+}
+
+/** Guiding a slack neighbour up to the chosen string's pitch could break it. */
+function mayBeAnother(chosen: OpenString, heardMidi: number): boolean {
+  return OPEN_STRINGS.some(
+    string => string !== chosen && Math.abs(string.midi - heardMidi) <= 2,
+  );
 }
 
 /** Which string is being tuned, and which are done. */
@@ -64,18 +73,19 @@ export class StringTuning {
 
   choose(chosen: OpenString | null): void {
     this.change({ chosen });
+    // What was heard before the choice does not end it.
+    this.midi = chosen ? undefined : this.midi;
   }
 
-  /** The chosen string however far off it is, unless another is heard; or else the nearest note. */
+  /** The chosen string however far off it is, or else the nearest note. */
   readonly aim = (heardMidi: number): Target => {
     const { chosen } = this.strings;
-    const string = openStringAt(heardMidi) ?? chosen;
+    const midi =
+      chosen && !mayBeAnother(chosen, heardMidi) ? chosen.midi : heardMidi;
     return {
-      midi: string?.midi ?? heardMidi,
-      hz: string
-        ? openStringHz(string, this.settings)
-        : hzOfMidi(heardMidi, this.settings.a4Hz),
-      toleranceCents: bandCents(chosen, this.settings),
+      midi,
+      hz: keylessHz(midi, this.settings),
+      toleranceCents: bandCents(midi, this.settings),
     };
   };
 
@@ -99,7 +109,7 @@ export class StringTuning {
   private judge(string: OpenString, hz: number, time: number): void {
     const cents = centsFrom(openStringHz(string, this.settings), hz);
     const inTune =
-      verdictOf(cents, bandCents(string, this.settings)) === 'inTune';
+      verdictOf(cents, bandCents(string.midi, this.settings)) === 'inTune';
     if (inTune !== this.inTune) {
       this.inTune = inTune;
       this.verdictSince = time;

@@ -21,7 +21,11 @@ export function EarScreen() {
   const options = allowed ? chosen : PRO_FEATURES.ear.free;
   const start = () =>
     setDrill(
-      new EarDrill(services, drawQuestions(options, Math.random), settings),
+      new EarDrill(
+        services,
+        drawQuestions(options, Math.random),
+        () => services.store.getState().settings,
+      ),
     );
 
   useEffect(() => {

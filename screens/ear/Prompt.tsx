@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '../../controls/Icon';
 import { StaffHead } from '../../controls/staff/StaffHead';
@@ -13,7 +13,7 @@ import { Fill, Row, Surface } from '../../theme/layout';
 import type { ColorName } from '../../theme/palettes';
 import { Caption, Heading, scaled } from '../../theme/type';
 import { feedbackText, referenceName } from '../../wording/ear';
-import { aloud } from '../../wording/notes';
+import { useSpoken } from '../shared/useSpoken';
 
 interface Props {
   phase: DrillState['phase'];
@@ -72,7 +72,7 @@ function wordsFor({ phase, question, answer }: Props, canHear: boolean): Words {
 }
 
 export function Prompt(props: Props) {
-  const { listener, ports } = useServices();
+  const { listener } = useServices();
   const { icon, color, title, text } = wordsFor(
     props,
     useEngine(listener.microphone) === 'open',
@@ -93,13 +93,7 @@ export function Prompt(props: Props) {
       ? target.spelling
       : props.phase === 'reference' && (given?.spelling ?? A_STRING.note);
   // Only the feedback is spoken: anything sooner would talk over the notes.
-  const spoken = props.phase === 'feedback' && aloud(`${title}. ${text}`);
-
-  useEffect(() => {
-    if (spoken) {
-      ports.screenReader.announce(spoken);
-    }
-  }, [spoken, ports]);
+  useSpoken(props.phase === 'feedback' && `${title}. ${text}`);
 
   return (
     <Card testID="prompt" accessible>

@@ -11,6 +11,7 @@ import { Pinned, Row, Surface, TOUCH_SIZE } from '../../theme/layout';
 import { Caption, Heading, scaled } from '../../theme/type';
 import { selectionText } from '../../wording/fingering';
 import { spokenNote, writtenNote } from '../../wording/notes';
+import { useSpoken } from '../shared/useSpoken';
 import type { Selection } from './useExploring';
 
 interface Props {
@@ -50,6 +51,8 @@ export function PositionStaff({
     sounded.length === 1
       ? pitches.findIndex(({ midi }) => midi === sounded[0].midi)
       : null;
+  const words = selectionText(sounded, lit, pairing);
+  useSpoken(sounded.length > 0 && words);
   return (
     <Pinned>
       <Surface>
@@ -67,15 +70,13 @@ export function PositionStaff({
             parts={parts}
           />
         </Staff>
-        <Words testID="selection" accessible aria-live="polite">
+        <Words testID="selection" accessible>
           {sounded.length > 0 && (
             <Name $mostScale={1.2}>
               {sounded.map(({ spelling }) => writtenNote(spelling)).join(' + ')}
             </Name>
           )}
-          <Caption $mostScale={1.2}>
-            {selectionText(sounded, lit, pairing)}
-          </Caption>
+          <Caption $mostScale={1.2}>{words}</Caption>
         </Words>
       </Surface>
     </Pinned>

@@ -7,6 +7,7 @@ import {
   type Spot,
 } from '../../music/fingerboard';
 import type { Key } from '../../music/key';
+import { spellTogether } from '../../music/spelling';
 import { openStringHz } from '../../music/strings';
 import { temperedHz } from '../../music/temperament';
 import { useSettings } from '../../state/hooks';
@@ -20,6 +21,16 @@ export interface Selection {
 }
 
 const NOTHING: Selection = { sounded: [], lit: [] };
+
+function plainlySpelled(spots: readonly Spot[]): readonly Spot[] {
+  const [low, high] = spots;
+  return high
+    ? spellTogether(low.spelling, high.spelling).map((spelling, index) => ({
+        ...spots[index],
+        spelling,
+      }))
+    : spots;
+}
 
 /** The spots of a position, and the two ways to choose among them. */
 export function useExploring(
@@ -47,7 +58,7 @@ export function useExploring(
         : temperedHz(spelling, key?.tonic ?? null, settings),
     );
     player.play({ hz, sound: settings.sound });
-    setChosen({ sounded, lit });
+    setChosen({ sounded: key ? sounded : plainlySpelled(sounded), lit });
   }
 
   return {

@@ -8,6 +8,7 @@ import { Stack } from '../../theme/layout';
 import { Caption } from '../../theme/type';
 import { STORE_UNAVAILABLE } from '../../wording/pro';
 import { RestorePurchases } from '../shared/RestorePurchases';
+import { useSpoken } from '../shared/useSpoken';
 import { Offer } from './Offer';
 
 export function Offers() {
@@ -18,6 +19,7 @@ export function Offers() {
     failed,
     reload,
   } = useLoaded(useCallback(() => shop.offerings(), [shop]));
+  useSpoken(failed && STORE_UNAVAILABLE);
   return (
     <>
       {failed && (

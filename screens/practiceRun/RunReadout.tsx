@@ -1,14 +1,16 @@
 import { Readout } from '../../controls/Readout';
 import type { ExerciseRunner, RunProgress } from '../../engines/ExerciseRunner';
+import { spellStray } from '../../music/key';
+import { keyOf } from '../../practice/exercise/setup';
 import { verdictOfReading } from '../../practice/tuner/Meter';
 import { useEngine } from '../../state/hooks';
+import { cueText } from '../../wording/exercises';
 import { writtenNote } from '../../wording/notes';
 import {
   readingDetail,
   TWO_STRINGS,
   verdictText,
 } from '../../wording/readings';
-import { spellStray } from '../../wording/takeNotes';
 
 interface Props {
   runner: ExerciseRunner;
@@ -20,17 +22,17 @@ interface Props {
 /** The expected note, and how what is heard stands against it. */
 export function RunReadout({
   runner,
-  progress: { position, countIn },
+  progress: { position, cue },
   byEar,
   size,
 }: Props) {
   const { reading, twoStrings } = useEngine(runner.display);
   const target = { size, spelling: runner.steps[position].spelling };
-  if (countIn !== null) {
+  if (cue !== null) {
     return (
       <Readout
         {...target}
-        words={countIn === 0 ? 'Get ready' : `Count-in ${countIn}`}
+        words={cueText(cue)}
         detail={`${runner.setup.bpm} BPM`}
       />
     );
@@ -39,6 +41,7 @@ export function RunReadout({
     const hint = byEar ? 'Play by ear' : 'Play this note';
     return <Readout {...target} words={twoStrings ? TWO_STRINGS : hint} />;
   }
+  const heard = spellStray(reading.midi, target.spelling, keyOf(runner.setup));
   const isAnotherNote =
     reading.midi !== reading.target.midi && Math.abs(reading.cents) > 50;
   return (
@@ -46,9 +49,7 @@ export function RunReadout({
       {...target}
       verdict={verdictOfReading(reading)}
       words={
-        isAnotherNote
-          ? `Hearing ${writtenNote(spellStray(reading.midi, runner.setup))}`
-          : verdictText(reading)
+        isAnotherNote ? `Hearing ${writtenNote(heard)}` : verdictText(reading)
       }
       detail={readingDetail(reading)}
     />

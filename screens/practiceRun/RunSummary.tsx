@@ -51,7 +51,7 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
             icon="check-circle-outline"
             color="inTune"
             title="Exercise complete"
-            text="Saved to your takes."
+            text="It is in your takes."
           />
         ) : (
           <Message
@@ -59,7 +59,7 @@ export function RunSummary({ take, interrupted, onRepeat }: Props) {
             title={interrupted ? 'The run was interrupted' : 'Stopped early'}
             text={
               saved
-                ? 'Saved as a partial take.'
+                ? 'Kept as a partial take.'
                 : 'No notes had been played yet.'
             }
           />

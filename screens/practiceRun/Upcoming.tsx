@@ -8,6 +8,7 @@ import { melodyOnStaff } from '../../controls/staff/staffLayout';
 import { StaffPanel } from '../../controls/staff/StaffPanel';
 import type { ExerciseRunner } from '../../engines/ExerciseRunner';
 import { keyOf } from '../../practice/exercise/setup';
+import { beatOfEachStep } from '../../practice/run/beatOfEachStep';
 import { useServices } from '../../state/hooks';
 import { Stack } from '../../theme/layout';
 import { Caption, Heading, Numeral } from '../../theme/type';
@@ -41,6 +42,9 @@ export function Upcoming({
   const inRound = steps.length / setup.rounds;
   const target = spokenNote(steps[position].spelling);
   const next = steps.at(position + 1);
+  const beats = useMemo(() => beatOfEachStep(steps), [steps]);
+  const restsFirst =
+    setup.mode === 'tempo' && beats[position + 1] > beats[position] + 1;
 
   // In tempo there is no time to speak, and the voice would cover the beat's note.
   useEffect(() => {
@@ -66,7 +70,9 @@ export function Upcoming({
           parts={TARGET_FIRST}
         />
         <Next accessible>
-          <Caption $mostScale={1.2}>next</Caption>
+          <Caption $mostScale={1.2}>
+            {restsFirst ? 'rest, then' : 'next'}
+          </Caption>
           <Numeral $mostScale={1}>
             {next ? writtenNote(next.spelling) : 'end'}
           </Numeral>

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState } from 'react';
 import { ExerciseRunner } from '../../engines/ExerciseRunner';
+import { ReadingAnnouncer } from '../../engines/ReadingAnnouncer';
 import type { ExerciseSetup } from '../../practice/exercise/setup';
 import { useAppSelector, useServices } from '../../state/hooks';
 import { selectSettings } from '../../state/plan';
@@ -14,8 +15,12 @@ export function useRun(setup: ExerciseSetup) {
   useLayoutEffect(() => {
     const { dispatch, getState } = services.store;
     dispatch(runStarted(setup));
+    const announcer = new ReadingAnnouncer(
+      services.ports.screenReader,
+      () => getState().settings.hideNeedle,
+    );
     const started = new ExerciseRunner(
-      services,
+      { ...services, announcer },
       setup,
       selectSettings(getState()),
       change => dispatch(runProgressed(change)),

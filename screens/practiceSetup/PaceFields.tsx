@@ -3,7 +3,8 @@ import { choicesOf } from '../../controls/Choices';
 import { Stepper } from '../../controls/Stepper';
 import { Toggle } from '../../controls/Toggle';
 import { ROUND_LIMITS, TEMPO_LIMITS } from '../../practice/exercise/setup';
-import { MODE_LABELS } from '../../wording/exercises';
+import { Caption } from '../../theme/type';
+import { MODE_LABELS, MODE_RULES } from '../../wording/exercises';
 import type { FieldsProps } from './NoteFields';
 
 /** How often and how fast to play them. */
@@ -22,6 +23,7 @@ export function PaceFields({ setup, change }: FieldsProps) {
         value={setup.mode}
         onChange={mode => change({ mode })}
       />
+      <Caption>{MODE_RULES[setup.mode]}</Caption>
       {setup.mode === 'tempo' && (
         <>
           <Stepper

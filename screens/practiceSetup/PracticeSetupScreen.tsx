@@ -16,6 +16,7 @@ import type { ScreenProps } from '../routes';
 import { Screen } from '../shared/Screen';
 import { ToleranceStepper } from '../shared/ToleranceStepper';
 import { useGate } from '../shared/useGate';
+import { useSpoken } from '../shared/useSpoken';
 import { ExercisePreview } from './ExercisePreview';
 import { NoteFields } from './NoteFields';
 import { PaceFields } from './PaceFields';
@@ -30,6 +31,7 @@ export function PracticeSetupScreen({
   const change = (choices: Partial<SetupChoices>) =>
     setSetup(changeSetup(setup, choices));
   const problem = rangeProblem(setup);
+  useSpoken(problem && RANGE_PROBLEMS[problem]);
   const preview = <ExercisePreview setup={useDeferredValue(setup)} />;
   const roomToPin = !isCompact && textScale < 1.3;
   return (
@@ -38,12 +40,7 @@ export function PracticeSetupScreen({
       footer={
         <>
           {problem && (
-            <Caption
-              role="alert"
-              $color="sharp"
-              $align="center"
-              $mostScale={1.4}
-            >
+            <Caption $color="sharp" $align="center" $mostScale={1.4}>
               {RANGE_PROBLEMS[problem]}
             </Caption>
           )}

@@ -61,7 +61,7 @@ export function TakeDetailScreen({
         setup && (
           <RepeatExercise
             main
-            onRepeat={() => navigation.navigate('PracticeRun', { setup })}
+            onRepeat={() => navigation.replace('PracticeRun', { setup })}
           />
         )
       }

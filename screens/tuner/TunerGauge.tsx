@@ -1,6 +1,5 @@
 import type { Tuner } from '../../engines/Tuner';
 import type { Settings } from '../../practice/settings';
-import { bandCents } from '../../practice/tuner/StringTuning';
 import { useEnginePart } from '../../state/hooks';
 import { Gauge } from '../shared/Gauge';
 import { TunerReadout } from './TunerReadout';
@@ -13,10 +12,14 @@ export function TunerGauge({
   settings: Settings;
 }) {
   const chosen = useEnginePart(tuner, strings => strings.chosen);
+  const band = useEnginePart(
+    tuner.display,
+    ({ reading }) => (reading?.target ?? settings).toleranceCents,
+  );
   return (
     <Gauge
       display={tuner.display}
-      toleranceCents={bandCents(chosen, settings)}
+      toleranceCents={band}
       smoothing={settings.smoothing}
     >
       {size => (

@@ -47,7 +47,7 @@ export function TunerReadout({ display, chosen, size }: Props) {
       spelling={spellWithoutKey(reading.target.midi)}
       verdict={verdictOfReading(reading)}
       words={verdictText(reading)}
-      detail={readingDetail(reading, chosen !== null)}
+      detail={readingDetail(reading, reading.target.midi === chosen?.midi)}
     />
   );
 }

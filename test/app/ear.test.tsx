@@ -86,6 +86,7 @@ test('a played answer shows its cents, names an octave error, and moves on by it
   expect(prompt()).toHaveTextContent(
     /Incorrect.*You played it an octave too high/,
   );
+  await leaveAndReturn();
   await waitFor(/^Question 3 of 10/);
 });
 

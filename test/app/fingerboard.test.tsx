@@ -43,6 +43,17 @@ test('adjacent strings make a double stop, and any other starts a new pair', asy
   expect(litSpots()).toEqual(['E string, open, E5']);
 });
 
+test('a fifth straight across is called one, whatever its spots are named', async () => {
+  await launch();
+  await tap(
+    'Fingerboard',
+    'Double stop',
+    /^D string.*G sharp 4/,
+    /^A string.*E flat 5/,
+  );
+  expect(selection()).toHaveTextContent('G♯4 + D♯5perfect fifth');
+});
+
 test('a locked position opens once the player has bought', async () => {
   await launch();
   await tap('Fingerboard', '3rd position, needs Pro', /^Monthly/);

@@ -10,7 +10,13 @@ import { Note } from 'tonal';
 import { App } from '../../App';
 import { shiftByCents } from '../../music/frequency';
 import { FakePhone } from '../fakes/FakePhone';
-import { harmonicTone, join, SAMPLE_RATE, silence, vibrato } from '../signals';
+import {
+  harmonicTone,
+  join,
+  SAMPLE_RATE,
+  silence,
+  vibrato,
+} from '../../dev/signals';
 
 // What a player does to the real <App>, on a fake phone with a fake clock.
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { silence } from '../signals';
+import { silence } from '../../dev/signals';
 import {
   choose,
   control,
@@ -55,6 +55,24 @@ describe('at own pace', () => {
     expect(screen.getByText('note 1/4, round 1/1')).toBeOnTheScreen();
     await play(note('G3', { vibratoCents: 40, seconds: 1 }));
     expect(screen.getByText('note 2/4, round 1/1')).toBeOnTheScreen();
+  });
+
+  test('a wrong note held before the right one is kept, but not a check against an open string', async () => {
+    await setUpArpeggio();
+    await tap('Start Practice');
+    await play(
+      ...['G3', 'Bb3', 'B3', 'A4', 'D4', 'G4'].map(name => note(name)),
+    );
+    expect(control('Note 2, B3, played B flat for B')).toBeOnTheScreen();
+    expect(screen.getByText('3/4')).toBeOnTheScreen();
+  });
+
+  test('a screen reader hears the target, and which way to go', async () => {
+    phone.screenReaderOn = true;
+    await setUpArpeggio();
+    await tap('Start Practice');
+    await play(note('G3', { cents: -15, seconds: 1 }));
+    expect(phone.announced).toEqual(['G3', 'G, 15 cents flat']);
   });
 
   test('the summary leads with the landings, and a repeat is compared with it', async () => {
@@ -114,9 +132,9 @@ describe('at own pace', () => {
 });
 
 describe('in tempo', () => {
-  async function countIn() {
+  async function countIn(...more) {
     await setUpArpeggio();
-    await tap('Tempo', 'Start Practice');
+    await tap('Tempo', ...more, 'Start Practice');
     await wait(4);
     while (screen.queryByText('Count-in 4')) {
       await wait(0.02);
@@ -145,6 +163,16 @@ describe('in tempo', () => {
       'Note 3, D4, missed',
       'Note 4, G4, in tune',
     ]);
+  });
+
+  test('the rest before a repeated pitch is announced and counted down', async () => {
+    await countIn('Up-down', 'Increase Rounds');
+    await wait(6.5);
+    expect(screen.getByText('rest, then')).toBeOnTheScreen();
+    await wait(1);
+    expect(screen.getByText('Rest 1')).toBeOnTheScreen();
+    await wait(1);
+    expect(screen.getByText('note 1/7, round 2/2')).toBeOnTheScreen();
   });
 
   test('the click alone gives nothing but missed notes', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 import { fillWithSampleTakes } from '../../dev/sampleTakes';
 import { STORE_BEHAVIOURS } from '../../dev/StandInStore';
-import { seededDraw } from '../signals';
+import { seededDraw } from '../../dev/signals';
 import {
   happen,
   launchAsPro,
@@ -40,7 +40,8 @@ test.each([1, 2, 3])(
       () => happen(() => phone.microphone.sink?.onLost()),
       () => (phone.microphone.stalled = true),
       () => (phone.microphone.problem = any([null, null, null, 'busy'])),
-      () => (phone.database.failing = phone.preferencesFail = draw(0, 1) < 0.3),
+      () => (phone.database.failing = draw(0, 1) < 0.3),
+      () => (phone.preferencesFail = draw(0, 1) < 0.3),
       () => (phone.speaker.failing = draw(0, 1) < 0.2),
       () =>
         Object.assign(phone.store, {

@@ -25,7 +25,7 @@ test('every setting takes effect at once and survives a restart', async () => {
     ...chosen,
     'Back',
   );
-  await play(note('A4', { cents: 8 }));
+  await play(note('B4', { cents: 8 }));
   expect(screen.getByText('In tune')).toHaveStyle({
     color: darkPalette.inTune,
   });

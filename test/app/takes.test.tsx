@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillWithSampleTakes } from '../../dev/sampleTakes';
 import { centsFrom } from '../../music/frequency';
-import { silence } from '../signals';
+import { silence } from '../../dev/signals';
 import {
   control,
   detached,
@@ -105,6 +105,13 @@ test.each([
   await event();
   const [take] = await phone.storedTakes();
   expect([take.status, spellings(take)]).toEqual(['partial', kept]);
+});
+
+test('with pure fifths a take has the same targets as the needle', async () => {
+  await launch();
+  await tap(/Adjust A4/, 'Pure fifths', 'Done');
+  await record(note('G3', { cents: -3.9 }));
+  expect(control('Note 1, G3, in tune')).toBeOnTheScreen();
 });
 
 test('a later A4 does not rewrite a take', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { lightPalette } from '../../theme/palettes';
-import { bowed, mix, silence } from '../signals';
+import { bowed, mix, silence } from '../../dev/signals';
 import {
   control,
   happen,
@@ -116,10 +116,28 @@ describe('a string button', () => {
     expect(screen.queryByText('Playing G')).toBeNull();
   });
 
+  test('gives no direction for what may be a slack neighbour', async () => {
+    await launch();
+    await tap('E string');
+    await wait(3.2);
+    await play(note('A4', { cents: -70 }));
+    expect(shownNote()).toBe('G sharp 4');
+    expect(screen.queryByText(/tune (up|down)/)).toBeNull();
+  });
+
+  test('stays chosen when it is tapped in the middle of an in-tune note', async () => {
+    await launch();
+    await play(note('A4', { seconds: 1.5 }));
+    await tap('A string, in tune');
+    await wait(1);
+    expect(control(/^A string/)).toBeChecked();
+  });
+
   test('with pure fifths, ticks G at −3.9 cents and not at 0', async () => {
     await launch();
     await tap(/Adjust A4/, 'Pure fifths', 'Done');
     await play(note('G3', { seconds: 1.5 }));
+    expect(screen.getByText('4 cents sharp')).toBeOnTheScreen();
     expect(screen.queryByLabelText('G string, in tune')).toBeNull();
     await play(note('G3', { cents: -3.9, seconds: 1.5 }));
     expect(control('G string, in tune')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { WaveFile } from 'wavefile';
 import { chromiumOptions } from '../../tools/chromium';
-import { SAMPLE_RATE } from '../signals';
+import { SAMPLE_RATE } from '../../dev/signals';
 
 export function microphoneAnswering(answer, ...args) {
   return {

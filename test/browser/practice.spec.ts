@@ -1,6 +1,6 @@
 import { Note } from 'tonal';
 import { shiftByCents } from '../../music/frequency';
-import { bowed, join, silence, vibrato } from '../signals';
+import { bowed, join, silence, vibrato } from '../../dev/signals';
 import { expect, test } from './app';
 import { microphoneHearing } from './microphoneFile';
 

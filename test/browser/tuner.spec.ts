@@ -1,4 +1,4 @@
-import { bowed } from '../signals';
+import { bowed } from '../../dev/signals';
 import { expect, test } from './app';
 import { microphoneHearing } from './microphoneFile';
 

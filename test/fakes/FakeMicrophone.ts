@@ -1,5 +1,5 @@
 import { streamInRealTime } from '../../dev/microphone/streamInRealTime';
-import { SAMPLE_RATE } from '../signals';
+import { SAMPLE_RATE } from '../../dev/signals';
 
 /** Hears what a test plays, and our own speaker too, as a phone's does. */
 export class FakeMicrophone {

@@ -80,6 +80,7 @@ export class FakePhone {
       textSize: { scale: () => 1, subscribe: () => noop },
       keepAwake: whileAlive(on => (this.awake = on)),
       openSystemSettings: this.openSystemSettings,
+      shareTheme: noop,
       hideSplash: noop,
     };
   }

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { happen, tap, tone, wait } from '../app/player';
-import { join, silence } from '../signals';
+import { join, silence } from '../../dev/signals';
 import { FakeSqlite } from './FakeSqlite';
 import { installNativeModules } from './installNativeModules';
 
