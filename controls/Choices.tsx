@@ -1,5 +1,7 @@
 import { chunk } from 'es-toolkit';
+import { memo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { Stack } from '../theme/layout';
 import { Button } from './Button';
 
@@ -46,6 +48,7 @@ export function Choices<Value extends string | number>({
   columns = choices.length,
 }: ChoicesProps<Value>) {
   const { textScale } = useTheme();
+  const choose = useLatestCallback(onChange);
   const longest = Math.max(...choices.map(choice => choice.label.length));
   const fitting = Math.max(
     1,
@@ -58,17 +61,12 @@ export function Choices<Value extends string | number>({
       {chunk(choices, perRow).map(row => (
         <Line key={row[0].value} $gap={gap}>
           {row.map(choice => (
-            <Button
+            <ChoiceButton
               key={choice.value}
-              role="radio"
-              aria-checked={choice.value === value}
-              aria-label={choice.spoken}
-              label={choice.label}
-              selected={choice.value === value}
-              locked={choice.locked}
-              share={0}
-              hitSlop={gap / 2}
-              onPress={() => onChange(choice.value)}
+              {...choice}
+              chosen={choice.value === value}
+              gap={gap}
+              onChoose={choose}
             />
           ))}
         </Line>
@@ -76,6 +74,37 @@ export function Choices<Value extends string | number>({
     </Stack>
   );
 }
+
+interface ButtonProps<Value> extends Choice<Value> {
+  chosen: boolean;
+  gap: number;
+  onChoose(value: Value): void;
+}
+
+function Radio<Value>({
+  value,
+  spoken,
+  chosen,
+  gap,
+  onChoose,
+  ...button
+}: ButtonProps<Value>) {
+  return (
+    <Button
+      {...button}
+      role="radio"
+      aria-checked={chosen}
+      aria-label={spoken}
+      selected={chosen}
+      share={0}
+      hitSlop={gap / 2}
+      onPress={() => onChoose(value)}
+    />
+  );
+}
+
+/** A form has dozens of these, and a choice changes two. */
+const ChoiceButton = memo(Radio) as typeof Radio;
 
 const Line = styled(Stack)`
   flex-direction: row;

@@ -4,6 +4,7 @@ import Animated, {
   clamp,
   useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withSpring,
   type SharedValue,
@@ -62,6 +63,7 @@ export const Dial = memo(function DialFace({
 }: Props) {
   const { ink, muted, band, inTune, sharp, flat } = useTheme();
   const duration = EASE_MS[smoothing];
+  const opacity = useDerivedValue(() => Number(cents.value !== null));
   const degrees = useSharedValue(0);
 
   useAnimatedReaction(
@@ -80,7 +82,7 @@ export const Dial = memo(function DialFace({
 
   const arm = (NEEDLE.reach - NEEDLE.length / 2) * scale;
   const motion = useAnimatedStyle(() => ({
-    opacity: cents.value === null ? 0 : 1,
+    opacity: opacity.value,
     backgroundColor: { inTune, sharp, flat }[verdict.value],
     transform: [{ rotate: `${degrees.value}deg` }, { translateY: -arm }],
   }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import Svg from 'react-native-svg';
 import { Note } from 'tonal';
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** A note to be read from a music stand: its accidental is as tall as its letter. */
-export function NoteName({ spelling, size, color }: Props) {
+export const NoteName = memo(function Name({ spelling, size, color }: Props) {
   const note = spelling === null ? null : Note.get(spelling);
   return (
     <Line
@@ -44,7 +45,7 @@ export function NoteName({ spelling, size, color }: Props) {
       )}
     </Line>
   );
-}
+});
 
 const LINE_HEIGHT = 1.2;
 

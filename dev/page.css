@@ -40,6 +40,15 @@ html {
   scrollbar-width: none;
 }
 
+/* A phone redraws only the view that moved. Without these hints a browser repaints the page. */
+[data-testid='needle'],
+[data-testid='trace'] {
+  will-change: transform;
+}
+#app svg {
+  contain: strict;
+}
+
 #announcements {
   position: fixed;
   top: 0;

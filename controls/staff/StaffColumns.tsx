@@ -67,6 +67,7 @@ export function StaffColumns({
           offset: width * index,
         })}
         initialNumToRender={Math.ceil(FIRST_WIDTH / leastWidth)}
+        maxToRenderPerBatch={5}
         windowSize={3}
         onScroll={({ nativeEvent }) =>
           (scrolled.current = nativeEvent.contentOffset.x)

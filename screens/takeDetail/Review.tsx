@@ -112,6 +112,8 @@ export function Review({ take, previous, opensOn }: Props) {
       })}
       stickyHeaderIndices={sticky ? [CHART_LINE] : undefined}
       removeClippedSubviews={false}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
       windowSize={5}
       contentContainerStyle={pageColumn}
       onLayout={view.onLayout}

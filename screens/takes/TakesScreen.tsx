@@ -47,8 +47,9 @@ export function TakesScreen({ navigation }: ScreenProps<'Takes'>) {
         <FlatList
           data={history.takes}
           contentContainerStyle={CONTENT}
-          initialNumToRender={7}
-          windowSize={7}
+          initialNumToRender={6}
+          maxToRenderPerBatch={3}
+          windowSize={5}
           renderItem={({ item }) => (
             <TakeRow take={item} onOpen={open} onDelete={setDoomed} />
           )}

@@ -6,6 +6,7 @@ import { MOVES_A_SECOND, type LiveDisplay } from '../../engines/LiveDisplay';
 import { Surface } from '../../theme/layout';
 
 const POINTS = 6 * MOVES_A_SECOND;
+const POINTS_A_REDRAW = 2;
 
 interface Props {
   display: LiveDisplay;
@@ -19,15 +20,20 @@ export function Trace({ display, toleranceCents }: Props) {
 
   useEffect(() => {
     let blanks = 0;
+    const waiting: (number | null)[] = [];
     return display.events.on('move', (cents, _verdict, isNewTarget) => {
       // The gap keeps two notes from being joined by a line.
       const point = isNewTarget ? null : cents;
       blanks = point === null ? blanks + 1 : 0;
-      if (blanks <= POINTS) {
+      if (
+        blanks <= POINTS + POINTS_A_REDRAW &&
+        waiting.push(point) === POINTS_A_REDRAW
+      ) {
+        const fresh = waiting.splice(0);
         points.modify(drawn => {
           'worklet';
-          drawn.shift();
-          drawn.push(point);
+          drawn.splice(0, fresh.length);
+          drawn.push(...fresh);
           return drawn;
         });
       }
@@ -35,7 +41,7 @@ export function Trace({ display, toleranceCents }: Props) {
   }, [display, points]);
 
   return (
-    <Surface>
+    <Surface testID="trace">
       <PitchLine
         cents={points}
         lowest={-50}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { TakeRecorder } from '../../engines/TakeRecorder';
 import type { Settings } from '../../practice/settings';
 import type { Take } from '../../practice/takes/take';
@@ -21,15 +21,19 @@ export function useRecorder(settings: Settings) {
   );
 
   function onEnd({ id, notes, status, quickNotes }: Take) {
-    setRecorder(null);
-    if (notes.length === 0) {
-      const quick = quickNotes > 0 ? ` ${tooQuickText(quickNotes)}` : '';
-      dispatch(noticeShown(NOTICES.noSteadyNotes + quick));
-    } else if (status === 'partial') {
-      dispatch(noticeShown(NOTICES.partialTake));
-    } else {
+    if (notes.length > 0 && status === 'complete') {
       navigation.navigate('TakeDetail', { id });
+      // The review comes first; the Tuner can put its buttons back behind it.
+      startTransition(() => setRecorder(null));
+      return;
     }
+    const quick = quickNotes > 0 ? ` ${tooQuickText(quickNotes)}` : '';
+    dispatch(
+      noticeShown(
+        notes.length > 0 ? NOTICES.partialTake : NOTICES.noSteadyNotes + quick,
+      ),
+    );
+    setRecorder(null);
   }
 
   function record() {
