@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createBrowserPorts } from './browserPorts';
 import { DevMicrophone } from './microphone/DevMicrophone';
@@ -7,6 +8,9 @@ import { steadyTone } from './microphone/playedSounds';
 import { readOptions } from './options';
 import './page.css';
 import { Panel } from './Panel';
+
+// As on a phone, a tab that is not in front is not drawn.
+enableScreens();
 
 const show = (id: string, content: ReactNode) =>
   createRoot(document.getElementById(id)!).render(content);
