@@ -10,7 +10,7 @@ const { min, PI, sin } = Math;
 /** The pitch in Hz, some seconds into a tone. */
 export type PitchCurve = (time: number) => number;
 
-export interface SignalOptions {
+interface SignalOptions {
   sampleRate?: number;
   /** The RMS level, where 0 is full scale. */
   dbfs?: number;

@@ -14,6 +14,7 @@ import {
   harmonicTone,
   join,
   SAMPLE_RATE,
+  seededDraw,
   silence,
   vibrato,
 } from '../../dev/signals';
@@ -27,6 +28,9 @@ export let phone;
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 17, 42) });
   phone = new FakePhone();
+  // Ear questions and ids are drawn from it.
+  const draw = seededDraw();
+  Math.random = () => draw(0, 1);
 });
 
 afterEach(() => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 export { expect } from '@playwright/test';
 
 /** The app as a player handles it. */
-export function appOn(page) {
+function appOn(page) {
   const control = name =>
     ['button', 'radio', 'tab', 'switch', 'checkbox']
       .map(role => page.getByRole(role, { name, exact: true }))
