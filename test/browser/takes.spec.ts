@@ -45,9 +45,12 @@ test('a long history loads as it is scrolled', async ({ page, app }) => {
   await app.takeRows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 600);
-    (await app.takeRows.allTextContents()).forEach(row => seen.add(row));
-    // Into the fourth and last page. Two takes of one day may read alike.
-    expect(seen.size).toBeGreaterThan(90);
+    // Two takes of one day may read alike, but their bars differ.
+    const rows = await app.takeRows.evaluateAll(all =>
+      all.map(row => row.innerHTML),
+    );
+    rows.forEach(row => seen.add(row));
+    expect(seen.size).toBe(100);
   }).toPass({ intervals: [150], timeout: 60_000 });
 });
 
