@@ -1,7 +1,7 @@
 import { range, uniq } from 'es-toolkit';
 import { Chord, Note, Scale } from 'tonal';
 import type { Spelling } from '../../music/spelling';
-import { OPEN_STRINGS, openStringHz } from '../../music/strings';
+import { OPEN_STRINGS, openStringAt, openStringHz } from '../../music/strings';
 import { temperedHz } from '../../music/temperament';
 import type { Settings } from '../settings';
 import { keyOf, openingPattern, type ExerciseSetup } from './setup';
@@ -72,9 +72,8 @@ export function stepsOf(
   const oneRound = notesOfRound(setup).map(spelling => {
     const { height: midi } = Note.get(spelling);
     // An open string cannot be bent to the temperament.
-    const openHz = OPEN_STRINGS.filter(string => string.midi === midi).map(
-      string => openStringHz(string, tuning),
-    );
+    const string = openStringAt(midi);
+    const openHz = string ? [openStringHz(string, tuning)] : [];
     return {
       spelling,
       midi,

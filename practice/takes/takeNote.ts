@@ -9,7 +9,7 @@ import type { Settings } from '../settings';
 import type { TakeNote } from './take';
 
 /** Further from its target than this, a note is another note. */
-const WRONG_NOTE_CENTS = 50;
+export const WRONG_NOTE_CENTS = 50;
 
 const NOT_JUDGED = {
   cents: null,

@@ -27,16 +27,17 @@ export function FingerboardScreen() {
   const [pairing, setPairing] = useState(false);
   const position = positions.allowed ? chosenPosition : FREE_POSITION;
   const key = keys.allowed ? chosenKey : null;
+  const drawnKey = useDeferredValue(key);
   const { spots, selection, chooseSpot, choosePitch } = useExploring(
     useDeferredValue(position),
-    useDeferredValue(key),
+    drawnKey,
     pairing,
   );
   return (
     <Screen title="Fingerboard">
       <PositionStaff
         spots={spots}
-        inKey={key}
+        inKey={drawnKey}
         selection={selection}
         pairing={pairing}
         onChoose={choosePitch}

@@ -2,6 +2,7 @@ import { Readout } from '../../controls/Readout';
 import type { ExerciseRunner, RunProgress } from '../../engines/ExerciseRunner';
 import { spellStray } from '../../music/key';
 import { keyOf } from '../../practice/exercise/setup';
+import { WRONG_NOTE_CENTS } from '../../practice/takes/takeNote';
 import { verdictOfReading } from '../../practice/tuner/Meter';
 import { useEngine } from '../../state/hooks';
 import { cueText } from '../../wording/exercises';
@@ -41,16 +42,15 @@ export function RunReadout({
     const hint = byEar ? 'Play by ear' : 'Play this note';
     return <Readout {...target} words={twoStrings ? TWO_STRINGS : hint} />;
   }
-  const heard = spellStray(reading.midi, target.spelling, keyOf(runner.setup));
-  const isAnotherNote =
-    reading.midi !== reading.target.midi && Math.abs(reading.cents) > 50;
+  const stray =
+    reading.midi !== reading.target.midi &&
+    Math.abs(reading.cents) > WRONG_NOTE_CENTS &&
+    spellStray(reading.midi, target.spelling, keyOf(runner.setup));
   return (
     <Readout
       {...target}
       verdict={verdictOfReading(reading)}
-      words={
-        isAnotherNote ? `Hearing ${writtenNote(heard)}` : verdictText(reading)
-      }
+      words={stray ? `Hearing ${writtenNote(stray)}` : verdictText(reading)}
       detail={readingDetail(reading)}
     />
   );

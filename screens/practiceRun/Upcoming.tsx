@@ -55,7 +55,7 @@ export function Upcoming({
 
   return (
     <Stack>
-      <Heading testID="progress" $mostScale={1.2}>
+      <Heading $mostScale={1.2}>
         note {(position % inRound) + 1}/{inRound}, round {steps[position].round}
         /{setup.rounds}
       </Heading>

@@ -20,7 +20,7 @@ export const ExercisePreview = memo(function Preview({
   const staff = melodyOnStaff(melody, keyOf(setup));
   return (
     <Surface>
-      <Words testID="exercise" accessible aria-live="polite">
+      <Words accessible aria-live="polite">
         <Label>{exerciseTitle(setup)}</Label>
         <Caption>{exerciseExtent(setup)}</Caption>
       </Words>
